@@ -1,0 +1,19 @@
+import { DIARY_SCHEMA, type DiaryTables } from './diary';
+import { PRODUCT_SCHEMA, type ProductTables } from './products';
+import { RECIPE_SCHEMA, type RecipeTables } from './recipes';
+import { SETTINGS_SCHEMA, type SettingsTables } from './settings';
+import { SHOPPING_SCHEMA, type ShoppingTables } from './shopping';
+
+/**
+ * Money is only ever stored in a column whose name ends in "Minor", never inside JSON.
+ * That is how a change of currency finds every amount.
+ */
+export type Tables = SettingsTables & ProductTables & RecipeTables & DiaryTables & ShoppingTables;
+
+export const FIRST_SCHEMA: readonly string[] = [
+  ...SETTINGS_SCHEMA,
+  ...PRODUCT_SCHEMA,
+  ...RECIPE_SCHEMA,
+  ...DIARY_SCHEMA,
+  ...SHOPPING_SCHEMA,
+];

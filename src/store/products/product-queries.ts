@@ -1,0 +1,23 @@
+import type { Product } from '@/domain/food/product';
+import type { Db } from '../db/store';
+import { loadCurrentPrices } from '../prices/current-prices';
+import { productOfRow } from './product-rows';
+
+/** These products, or all of them, at today's prices. */
+export async function loadProducts(db: Db, ids?: readonly string[]): Promise<Product[]> {
+  if (ids?.length === 0) return [];
+  const [rows, prices] = await Promise.all([
+    db
+      .selectFrom('product')
+      .selectAll()
+      .$if(ids !== undefined, (query) => query.where('id', 'in', ids ?? []))
+      .execute(),
+    loadCurrentPrices(db, ids),
+  ]);
+  return rows.map((row) => productOfRow(row, prices.get(row.id)));
+}
+
+export async function loadProduct(db: Db, id: string): Promise<Product | null> {
+  const [product] = await loadProducts(db, [id]);
+  return product ?? null;
+}
