@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { DIST, filesUnder, ROOT, runExpo } from './project';
+
+const INPUTS = [
+  'index.ts',
+  'src',
+  'public',
+  'generated',
+  'tools/web',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
+/** Written last, so that a build that was cut short counts as stale. */
+const STAMP = join(DIST, '.inputs');
+
+function inputsFingerprint(): string {
+  const hash = createHash('sha256');
+  for (const file of INPUTS.flatMap((input) => filesUnder(join(ROOT, input)))) {
+    if (/\.test\.tsx?$/.test(file)) continue;
+    const { size, mtimeMs } = statSync(file);
+    hash.update(`${relative(ROOT, file)} ${size} ${mtimeMs}\n`);
+  }
+  return hash.digest('hex');
+}
+
+function writeCompressedCopies(): void {
+  for (const file of filesUnder(DIST)) {
+    if (/\.(js|css|wasm)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+}
+
+export function isBuildCurrent(): boolean {
+  return existsSync(STAMP) && readFileSync(STAMP, 'utf8') === inputsFingerprint();
+}
+
+export function buildWeb(): void {
+  const fingerprint = inputsFingerprint();
+  runExpo('export', '--platform', 'web', '--output-dir', DIST);
+  writeCompressedCopies();
+  writeFileSync(STAMP, fingerprint);
+}
