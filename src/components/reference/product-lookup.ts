@@ -1,0 +1,3 @@
+import type { ProductLookup } from '@/store/reference/product-lookup';
+
+export const productLookup: ProductLookup = { find: async () => null };
