@@ -6,6 +6,8 @@ const config: ExpoConfig = {
   scheme: 'foodcost',
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
+  // Otherwise whatever two lazy screens share is loaded before the first screen.
+  experiments: { chunking: { mode: 'granular' } },
 };
 
 export default config;
