@@ -33,3 +33,11 @@ export async function loadSettings(db: Db): Promise<Settings> {
     language: row.language,
   };
 }
+
+/** The settings that change nothing else. The currency itself goes through `changeCurrency`. */
+export async function updateSettings(
+  { db }: Tx,
+  changes: Partial<Pick<Settings, 'energyUnit' | 'language'> & { currencySymbol: string }>,
+): Promise<void> {
+  await db.updateTable('settings').set(changes).execute();
+}
