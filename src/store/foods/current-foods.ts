@@ -1,7 +1,9 @@
 import { foodToRecompute, recomputed, type Helping } from '@/domain/diary/entry';
-import { refKey, type Food, type FoodRef } from '@/domain/food/food';
+import type { Food, FoodRef } from '@/domain/food/food';
 import type { Db } from '../db/store';
 import { loadProducts } from '../products/product-queries';
+import { loadBatches } from '../recipes/batch-queries';
+import { loadRecipes } from '../recipes/recipe-queries';
 
 /** Looks a reference up. Undefined where its food is gone. */
 export type CurrentFoods = (ref: FoodRef | null) => Food | undefined;
@@ -11,9 +13,14 @@ export async function loadCurrentFoods(db: Db, refs: readonly (FoodRef | null)[]
   const idsOf = (kind: FoodRef['kind']): string[] => [
     ...new Set(refs.flatMap((ref) => (ref?.kind === kind ? [ref.id] : []))),
   ];
-  const products = await loadProducts(db, idsOf('product'));
-  const foods = new Map(products.map(({ id, food }) => [refKey({ kind: 'product', id }), food]));
-  return (ref) => (ref ? foods.get(refKey(ref)) : undefined);
+  const byId = (owners: readonly { id: string; food: Food }[]): Map<string, Food> =>
+    new Map(owners.map(({ id, food }) => [id, food]));
+  const [product, recipe, batch] = await Promise.all([
+    loadProducts(db, idsOf('product')).then(byId),
+    loadRecipes(db, idsOf('recipe')).then(byId),
+    loadBatches(db, idsOf('batch')).then(byId),
+  ]);
+  return (ref) => (ref ? { product, recipe, batch }[ref.kind].get(ref.id) : undefined);
 }
 
 /** The same helpings at today's prices. One whose food is gone keeps its own copy, and loses its link. */

@@ -1,0 +1,48 @@
+import { countRatio } from '../amounts/count';
+import { milli, milliRatio, quantityOf, type Milli, type Quantity } from '../amounts/quantity';
+import type { DayKey } from '../days/day';
+import { amountOf } from '../food/amount';
+import { exactCost } from '../food/cost';
+import type { Food } from '../food/food';
+import { roundToMinor, type Minor } from '../money/money';
+import { approximate, over, ratio } from '../numbers/ratio';
+
+export type BatchEnding = 'finished' | 'thrownAway';
+
+/** One cooked pot. Amounts are in its food's unit. */
+export interface Batch {
+  readonly id: string;
+  /** Null once the recipe has been deleted. */
+  readonly recipeId: string | null;
+  /** At the prices of the day it was cooked. */
+  readonly food: Food;
+  readonly photoFile: string | null;
+  readonly cookedDay: DayKey;
+  /** An ISO instant. */
+  readonly cookedAt: string;
+  /** Neither eaten nor planned. */
+  readonly leftMilli: Milli;
+  readonly plannedMilli: Milli;
+}
+
+/** Three thirds of a portion add up to 0.999, and the last thousandth is no leftover. */
+export const CRUMBS_MILLI = 10;
+
+export function withoutCrumbs(amountMilli: number): Milli {
+  return milli(amountMilli > CRUMBS_MILLI ? amountMilli : 0);
+}
+
+export function servingsIn(food: Food, amountMilli: Milli): number {
+  return approximate(over(milliRatio(amountMilli), amountOf(food, food.serving) ?? ratio(1)));
+}
+
+/** Part of a pot in the measure that it is served in: "2.5 portions", "850 g". */
+export function servedQuantity(food: Food, amountMilli: Milli): Quantity {
+  const count = servingsIn(food, amountMilli) * approximate(countRatio(food.serving.count));
+  return quantityOf(Number(count.toFixed(2)), food.serving.measure);
+}
+
+export function costOfPart(food: Food, amountMilli: Milli): Minor | null {
+  const cost = exactCost(food, milliRatio(amountMilli));
+  return cost && roundToMinor(cost);
+}

@@ -1,0 +1,64 @@
+import { roundToMilli } from '@/domain/amounts/quantity';
+import { packageAmount } from '@/domain/food/amount';
+import type { BatchEnding } from '@/domain/recipes/batch';
+import { newId } from '../db/columns';
+import type { Tx } from '../db/store';
+import { deleteEntries, undoEntryChange, type EntryChange } from '../diary/entry-commands';
+import { foodColumns } from '../foods/food-copy';
+import { loadRecipe } from './recipe-queries';
+
+/** Makes a batch at today's prices. It takes its ingredients from home now, so its portions take none. */
+export async function cookBatch({ db, today, now }: Tx, recipeId: string): Promise<string> {
+  const recipe = await loadRecipe(db, recipeId);
+  const amount = recipe && packageAmount(recipe.food);
+  if (!recipe || !amount) throw new RangeError('There is no such recipe.');
+  const { ingredients, ...pot } = recipe.food;
+  const id = newId();
+  await db
+    .insertInto('batch')
+    .values({
+      id,
+      recipeId,
+      ...foodColumns(pot),
+      amountMilli: roundToMilli(amount),
+      taken: JSON.stringify(ingredients),
+      cookedDay: today,
+      cookedAt: now,
+    })
+    .execute();
+  return id;
+}
+
+/** Takes back the cooking. Portions that were logged meanwhile keep their figures. */
+export async function uncookBatch({ db }: Tx, id: string): Promise<void> {
+  await db.deleteFrom('batch').where('id', '=', id).execute();
+}
+
+/** Nothing of it is left to eat, so its portions on later days leave the plan. `reopenBatch` takes it back. */
+export async function endBatch(tx: Tx, id: string, ending: BatchEnding): Promise<EntryChange> {
+  await tx.db
+    .updateTable('batch')
+    .set({ ending, endedDay: tx.today, endedAt: tx.now })
+    .where('id', '=', id)
+    .execute();
+  const ahead = await tx.db
+    .selectFrom('entry')
+    .select('id')
+    .where('batchId', '=', id)
+    .where('planned', '=', 1)
+    .where('day', '>', tx.today)
+    .execute();
+  return deleteEntries(
+    tx,
+    ahead.map((entry) => entry.id),
+  );
+}
+
+export async function reopenBatch(tx: Tx, id: string, unplanned: EntryChange): Promise<void> {
+  await tx.db
+    .updateTable('batch')
+    .set({ ending: null, endedDay: null, endedAt: null })
+    .where('id', '=', id)
+    .execute();
+  await undoEntryChange(tx, unplanned);
+}
