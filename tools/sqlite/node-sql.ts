@@ -1,5 +1,10 @@
 import Database from 'better-sqlite3';
-import type { Sql, SqlResult } from '@/store/ports';
+import type { Sql, SqlResult, SqlValue } from '@/store/ports';
+
+/** better-sqlite3 would bind every number as a REAL. The app's drivers bind a whole one as an INTEGER. */
+function bindable(value: SqlValue): SqlValue | bigint {
+  return Number.isSafeInteger(value) ? BigInt(value as number) : value;
+}
 
 /** SQLite for tests and tools. */
 export function openNodeSql(path: string = ':memory:', options?: Database.Options): Sql {
@@ -7,8 +12,10 @@ export function openNodeSql(path: string = ':memory:', options?: Database.Option
   return {
     async execute(statement, parameters = []) {
       const prepared = database.prepare(statement);
-      if (prepared.reader) return { rows: prepared.all(parameters) as SqlResult['rows'], changes: 0 };
-      return { rows: [], changes: prepared.run(parameters).changes };
+      const values = parameters.map(bindable);
+      if (!prepared.reader) return { rows: [], changes: prepared.run(values).changes };
+      const rows = prepared.all(values) as SqlResult['rows'];
+      return { rows, changes: prepared.readonly ? 0 : rows.length };
     },
     async close() {
       database.close();

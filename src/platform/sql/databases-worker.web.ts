@@ -1,0 +1,54 @@
+import type { SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import type { Sql, SqlResult, SqlValue } from '@/store/ports';
+import { loadSqlite, openPool } from './load-sqlite.web';
+import { wasmSql } from './wasm-sql';
+import { answerCalls } from './worker-calls.web';
+
+// SQLite loads at once. The files are opened by the first call, which the page sends when it has the lock.
+const sqlite = loadSqlite();
+let opening: Promise<SAHPoolUtil> | undefined;
+const pool = (): Promise<SAHPoolUtil> => (opening ??= sqlite.then((loaded) => openPool(loaded, 'databases')));
+
+const connections = new Map<string, Sql>();
+
+/** SQLite cannot wait for the pool to grow, so each database has room for its journal before it is used. */
+async function pathOf(name: string): Promise<string> {
+  const files = await pool();
+  const databases = new Set([...(await list()), name]);
+  await files.reserveMinimumCapacity(2 * databases.size);
+  return `/${name}`;
+}
+
+async function list(): Promise<string[]> {
+  const paths = (await pool()).getFileNames();
+  return paths.filter((path) => !path.endsWith('-journal')).map((path) => path.slice(1));
+}
+
+async function connect(name: string): Promise<Sql> {
+  const { OpfsSAHPoolDb } = await pool();
+  const sql = wasmSql(await sqlite, new OpfsSAHPoolDb(await pathOf(name)));
+  connections.set(name, sql);
+  return sql;
+}
+
+const api = {
+  list,
+  pathOf,
+  bytesOf: async (name: string): Promise<Uint8Array> => (await pool()).exportFile(`/${name}`),
+  async execute(name: string, statement: string, parameters?: readonly SqlValue[]): Promise<SqlResult> {
+    return (connections.get(name) ?? (await connect(name))).execute(statement, parameters);
+  },
+  async close(name: string): Promise<void> {
+    await connections.get(name)?.close();
+    connections.delete(name);
+  },
+  async remove(name: string): Promise<void> {
+    const files = await pool();
+    files.unlink(`/${name}`);
+    files.unlink(`/${name}-journal`);
+  },
+};
+
+export type DatabasesWorker = typeof api;
+
+answerCalls(api);
