@@ -1,8 +1,9 @@
 import type { FoodChoice, FoodRef } from '@/domain/food/food';
 import { productDetails, type ProductDetails } from '@/domain/food/product';
-import { newId } from '../db/columns';
+import { flag, newId } from '../db/columns';
 import type { Tx } from '../db/store';
 import { recordTypedPrice } from '../prices/price-commands';
+import { loadProduct } from './product-queries';
 import { productColumns } from './product-rows';
 
 export async function createProduct(tx: Tx, details: ProductDetails): Promise<string> {
@@ -14,6 +15,35 @@ export async function createProduct(tx: Tx, details: ProductDetails): Promise<st
   const { priceMinor, pack } = details.food;
   if (priceMinor !== null && pack !== null) await recordTypedPrice(tx, id, { priceMinor, pack });
   return id;
+}
+
+/** Changes no past entry. A new price, or a new package at the old price, joins the product's prices. */
+export async function updateProduct(tx: Tx, id: string, details: ProductDetails): Promise<void> {
+  const before = await loadProduct(tx.db, id);
+  if (before === null) throw new Error('The product has been deleted.');
+  await tx.db
+    .updateTable('product')
+    .set({
+      ...productColumns(details),
+      ...(details.barcode !== before.barcode && { itemPartConfirmed: 0 }),
+      updatedAt: tx.now,
+    })
+    .where('id', '=', id)
+    .execute();
+  const { priceMinor } = details.food;
+  const pack = details.food.pack ?? before.food.pack;
+  const packChanged = pack?.count !== before.food.pack?.count || pack?.measure !== before.food.pack?.measure;
+  if (pack !== null && (priceMinor !== before.food.priceMinor || (priceMinor !== null && packChanged))) {
+    await recordTypedPrice(tx, id, { priceMinor, pack });
+  }
+}
+
+export async function setRegular({ db, now }: Tx, id: string, isRegular: boolean): Promise<void> {
+  await db
+    .updateTable('product')
+    .set({ isRegular: flag(isRegular), updatedAt: now })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** The user's own food for a choice. A built-in food becomes a product the first time. */

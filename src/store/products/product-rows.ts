@@ -1,3 +1,4 @@
+import type { Selectable } from 'kysely';
 import type { NamedPortion } from '@/domain/food/food';
 import type { Product, ProductDetails } from '@/domain/food/product';
 import { perNutrient } from '@/domain/nutrition/nutrients';
@@ -8,7 +9,7 @@ import type { PackPrice } from '../prices/current-prices';
 export function productColumns({
   food,
   ...details
-}: ProductDetails): Omit<ProductRow, 'id' | 'lastUsedAt' | 'createdAt' | 'updatedAt'> {
+}: ProductDetails): Omit<ProductRow, 'id' | 'itemPartConfirmed' | 'lastUsedAt' | 'createdAt' | 'updatedAt'> {
   return {
     name: food.name,
     brand: details.brand,
@@ -35,7 +36,7 @@ export function productColumns({
 }
 
 /** A price brings its own package size, since packs shrink. */
-export function productOfRow(row: ProductRow, price: PackPrice | undefined): Product {
+export function productOfRow(row: Selectable<ProductRow>, price: PackPrice | undefined): Product {
   const ownPack = row.packCount && row.packMeasure && { count: row.packCount, measure: row.packMeasure };
   const priced = price !== undefined && price.priceMinor !== null;
   return {

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Count } from '@/domain/amounts/count';
 import type { StandardMeasure, Unit } from '@/domain/amounts/measures';
 import type { Milli } from '@/domain/amounts/quantity';
@@ -13,6 +14,8 @@ export interface ProductRow extends Nutrients {
   name: string;
   brand: string | null;
   barcode: Gtin | null;
+  /** The user has agreed that other weighed-goods labels with this barcode's item part are this product. */
+  itemPartConfirmed: Generated<Flag>;
   photoFile: string | null;
   unit: Unit;
   packCount: Count | null;
@@ -46,6 +49,7 @@ export const PRODUCT_SCHEMA = [
     name TEXT NOT NULL,
     brand TEXT,
     barcode TEXT UNIQUE,
+    itemPartConfirmed INTEGER NOT NULL DEFAULT 0,
     photoFile TEXT,
     unit TEXT NOT NULL CHECK (unit IN ('g', 'ml', 'pc')),
     packCount TEXT,
