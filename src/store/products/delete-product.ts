@@ -1,7 +1,9 @@
 import type { Db, Tx } from '../db/store';
+import { countRecipesUsing, keepRecipeCopies } from '../recipes/ingredient-copies';
 
 export interface ProductUses {
   readonly entries: number;
+  readonly recipes: number;
 }
 
 export async function countProductUses(db: Db, productId: string): Promise<ProductUses> {
@@ -10,10 +12,11 @@ export async function countProductUses(db: Db, productId: string): Promise<Produ
     .select((eb) => eb.fn.countAll<number>().as('entries'))
     .where('productId', '=', productId)
     .executeTakeFirstOrThrow();
-  return { entries };
+  return { entries, recipes: await countRecipesUsing(db, productId) };
 }
 
-/** Entries keep their copies and lose only the link. The caller removes the photo, after the commit. */
+/** Entries and recipes keep their copies and lose only the link. The caller removes the photo, after the commit. */
 export async function deleteProduct(tx: Tx, productId: string): Promise<void> {
+  await keepRecipeCopies(tx, productId);
   await tx.db.deleteFrom('product').where('id', '=', productId).execute();
 }

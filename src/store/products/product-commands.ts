@@ -3,6 +3,7 @@ import { productDetails, type ProductDetails } from '@/domain/food/product';
 import { flag, newId } from '../db/columns';
 import type { Tx } from '../db/store';
 import { recordTypedPrice } from '../prices/price-commands';
+import { keepRecipeCopies } from '../recipes/ingredient-copies';
 import { loadProduct } from './product-queries';
 import { productColumns } from './product-rows';
 
@@ -21,6 +22,7 @@ export async function createProduct(tx: Tx, details: ProductDetails): Promise<st
 export async function updateProduct(tx: Tx, id: string, details: ProductDetails): Promise<void> {
   const before = await loadProduct(tx.db, id);
   if (before === null) throw new Error('The product has been deleted.');
+  await keepRecipeCopies(tx, id);
   await tx.db
     .updateTable('product')
     .set({
