@@ -37,7 +37,7 @@ export async function correctPrice(
 }
 
 /** Entries keep their cost, and a trip keeps what was paid. `restorePrice` takes it back. */
-export function deletePrice({ db }: Tx, id: string): Promise<PriceRow | undefined> {
+export async function deletePrice({ db }: Tx, id: string): Promise<PriceRow | undefined> {
   return db.deleteFrom('price').where('id', '=', id).returningAll().executeTakeFirst();
 }
 

@@ -24,7 +24,7 @@ async function insertUses({ db }: Tx, uses: readonly NewUse[]): Promise<void> {
 }
 
 /** A batch uses its ingredients once, when it is cooked. */
-export function recordCooking(
+export async function recordCooking(
   tx: Tx,
   batchId: string,
   ingredients: readonly IngredientUse[],
@@ -37,7 +37,7 @@ export function recordCooking(
 }
 
 /** A recipe that is eaten without a batch uses its share of the ingredients there and then. */
-export function recordIngredientsEaten(tx: Tx, entries: readonly Entry[]): Promise<void> {
+export async function recordIngredientsEaten(tx: Tx, entries: readonly Entry[]): Promise<void> {
   return insertUses(
     tx,
     entries

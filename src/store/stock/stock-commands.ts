@@ -24,7 +24,11 @@ async function correct(
 }
 
 /** "This much left", as sold. It also brings in food that was never recorded as bought. */
-export function setAmountLeft(tx: Tx, productId: string, left: Quantity<StandardMeasure>): Promise<string> {
+export async function setAmountLeft(
+  tx: Tx,
+  productId: string,
+  left: Quantity<StandardMeasure>,
+): Promise<string> {
   return correct(tx, { productId, kind: 'left', count: left.count, measure: left.measure, costMinor: null });
 }
 
