@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 /** CHROMIUM_PATH, or the one on PATH. With neither, Playwright uses the browser that it installed itself. */
-export function chromiumPath() {
+export function chromiumPath(): string | undefined {
   return (
     process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(delimiter)
+    process.env.PATH?.split(delimiter)
       .map((folder) => join(folder, 'chromium'))
       .find((path) => existsSync(path))
   );
