@@ -60,8 +60,17 @@ const app: ExpoConfig = {
   // Otherwise whatever two lazy screens share is loaded before the first screen.
   experiments: { chunking: { mode: 'granular' } },
   plugins: [
-    // Before Android 10, expo-image-picker will not take a photo without the storage permission.
-    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Before Android 10, expo-image-picker will not take a photo without the storage permission.
+          minSdkVersion: 29,
+          // The widgets bring WorkManager 2.8, which crashes at launch once R8 has removed these constructors.
+          extraProguardRules: '-keep class androidx.work.** { <init>(...); }',
+        },
+      },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(SYSTEM_TEXTS), supportsRTL: false }],

@@ -78,6 +78,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'This bundles every icon. Import lucide-react-native/icons/NAME.',
+        },
+      ],
       'react/jsx-no-literals': ['error', { allowedStrings: ['·'] }],
     },
   },

@@ -1,0 +1,27 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { cleanup, configure } from '@testing-library/react-native';
+import { installFreshDevice, uninstallDevice } from './support/node-device';
+
+// Only the device is stood in for. Everything above it is the app's own code, on real SQLite.
+jest.mock('@/platform/device', () => jest.requireActual('./support/node-device'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// LegendList shows no rows until it has been measured, and nothing is measured here.
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual('react-native').FlatList,
+}));
+
+// A screen's code is compiled when it is first opened.
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(async () => {
+  await installFreshDevice();
+});
+
+afterEach(async () => {
+  await cleanup();
+  await uninstallDevice();
+  jest.useRealTimers();
+});
