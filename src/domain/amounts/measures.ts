@@ -20,6 +20,8 @@ const SIZES = {
   tbspMetric: ['ml', '15'],
   tspMetric: ['ml', '5'],
   pc: ['pc', '1'],
+  /** What the pot of a recipe is counted in. */
+  portion: ['pc', '1'],
 } as const satisfies Record<string, readonly [Unit, string]>;
 
 /** A measure whose size is the same for every food. */

@@ -17,11 +17,21 @@ import type { Food } from './food';
 /** The parts of a food that say how large its measures are. */
 export type Measurable = Pick<
   Food,
-  'unit' | 'pack' | 'serving' | 'portions' | 'pieceGramsMilli' | 'densityMilli' | 'yieldMilli'
+  | 'unit'
+  | 'pack'
+  | 'serving'
+  | 'portions'
+  | 'pieceGramsMilli'
+  | 'potGramsMilli'
+  | 'densityMilli'
+  | 'yieldMilli'
 >;
 
 function gramsPer(food: Measurable, unit: Unit): Ratio | null {
   if (unit === 'g') return ratio(1);
+  if (unit === 'pc' && food.potGramsMilli !== undefined && food.pack) {
+    return over(milliRatio(food.potGramsMilli), countRatio(food.pack.count));
+  }
   const grams = unit === 'ml' ? food.densityMilli : food.pieceGramsMilli;
   return grams === undefined ? null : milliRatio(grams);
 }
@@ -62,5 +72,9 @@ export function measuresOf(food: Measurable, system: MeasureSystem): Measure[] {
     'package',
     ...REGIONAL_MEASURES[system],
   ]);
+  if (food.serving.measure === 'portion') {
+    measures.delete('pc');
+    measures.delete('serving');
+  }
   return [...measures].filter((measure) => sizeOf(food, measure) !== null);
 }

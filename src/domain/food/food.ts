@@ -30,6 +30,8 @@ export interface Food {
   readonly nutrients: Nutrients;
   readonly portions?: readonly NamedPortion[];
   readonly pieceGramsMilli?: Milli;
+  /** The cooked weight of a whole pot that is counted in portions. */
+  readonly potGramsMilli?: Milli;
   /** Grams per millilitre. */
   readonly densityMilli?: Milli;
   /** What one unit as sold becomes as eaten: 2800 for rice that is bought dry and logged cooked. */

@@ -7,6 +7,7 @@ import { inBatches, newId } from '../db/columns';
 import type { Tx } from '../db/store';
 import { atCurrentPrices, loadCurrentFoods } from '../foods/current-foods';
 import { adoptFood } from '../products/product-commands';
+import { recordIngredientsEaten } from '../stock/ingredient-uses';
 import { loadEntriesById } from './entry-queries';
 import { entryRow } from './entry-rows';
 
@@ -16,8 +17,9 @@ export interface EntryChange {
   readonly after: readonly Entry[];
 }
 
-/** Every change to entries goes through here. No table refers to an entry, so a row is simply swapped. */
-export async function changeEntries({ db }: Tx, change: EntryChange): Promise<EntryChange> {
+/** Every change to entries goes through here. A row is simply swapped, with what it takes from the food at home. */
+export async function changeEntries(tx: Tx, change: EntryChange): Promise<EntryChange> {
+  const { db } = tx;
   for (const batch of inBatches(change.before)) {
     await db
       .deleteFrom('entry')
@@ -30,6 +32,7 @@ export async function changeEntries({ db }: Tx, change: EntryChange): Promise<En
   }
   for (const batch of inBatches(change.after))
     await db.insertInto('entry').values(batch.map(entryRow)).execute();
+  await recordIngredientsEaten(tx, change.after);
   return change;
 }
 

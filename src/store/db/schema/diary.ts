@@ -62,10 +62,13 @@ export const DIARY_SCHEMA = [
     planned INTEGER NOT NULL CHECK (planned IN (0, 1)),
     loggedAt TEXT NOT NULL,${HELPING_COLUMNS}
   ) STRICT`,
-  `CREATE INDEX entryByDay ON entry (day, planned)`,
+  // It holds all that totals and trends add up, so they never read the much larger rows.
+  `CREATE INDEX entryByDay ON entry (
+    day, planned, meal, eatingOut, costMinor, costIsPartial, kcal, protein, carbs, fat, nutrientsArePartial
+  )`,
   `CREATE INDEX entryByProduct ON entry (productId, day) WHERE productId IS NOT NULL`,
-  `CREATE INDEX entryByRecipe ON entry (recipeId) WHERE recipeId IS NOT NULL`,
-  `CREATE INDEX entryByBatch ON entry (batchId) WHERE batchId IS NOT NULL`,
+  `CREATE INDEX entryByRecipe ON entry (recipeId, loggedAt) WHERE recipeId IS NOT NULL`,
+  `CREATE INDEX entryByBatch ON entry (batchId, planned, amountMilli) WHERE batchId IS NOT NULL`,
   `CREATE TABLE savedMeal (id TEXT PRIMARY KEY, name TEXT NOT NULL) STRICT`,
   `CREATE TABLE savedMealItem (
     id TEXT PRIMARY KEY,

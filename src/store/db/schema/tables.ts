@@ -1,4 +1,6 @@
 import { DIARY_SCHEMA, type DiaryTables } from './diary';
+import { IMPORT_SCHEMA, type ImportTables } from './imports';
+import { MARK_SCHEMA, type MarkTables } from './marks';
 import { PRODUCT_SCHEMA, type ProductTables } from './products';
 import { RECIPE_SCHEMA, type RecipeTables } from './recipes';
 import { SETTINGS_SCHEMA, type SettingsTables } from './settings';
@@ -8,7 +10,13 @@ import { SHOPPING_SCHEMA, type ShoppingTables } from './shopping';
  * Money is only ever stored in a column whose name ends in "Minor", never inside JSON.
  * That is how a change of currency finds every amount.
  */
-export type Tables = SettingsTables & ProductTables & RecipeTables & DiaryTables & ShoppingTables;
+export type Tables = SettingsTables &
+  ProductTables &
+  RecipeTables &
+  DiaryTables &
+  ShoppingTables &
+  ImportTables &
+  MarkTables;
 
 export const FIRST_SCHEMA: readonly string[] = [
   ...SETTINGS_SCHEMA,
@@ -16,4 +24,6 @@ export const FIRST_SCHEMA: readonly string[] = [
   ...RECIPE_SCHEMA,
   ...DIARY_SCHEMA,
   ...SHOPPING_SCHEMA,
+  ...IMPORT_SCHEMA,
+  ...MARK_SCHEMA,
 ];

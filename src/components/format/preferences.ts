@@ -1,0 +1,35 @@
+import { measureSystemOf, type MeasureSystem } from '@/domain/amounts/measures';
+import { i18n, languageFor, switchLanguage } from '@/locales/i18n';
+import type { Language } from '@/locales/languages';
+import { deviceLocale } from '@/platform/locale';
+import type { Settings } from '@/store/settings/settings';
+import { createFormatter, type Formatter } from './formatter';
+
+/** What the settings and the device together say about how to show things. */
+export interface Preferences {
+  readonly settings: Settings;
+  readonly format: Formatter;
+  readonly language: Language;
+  /** The device's BCP 47 tag. */
+  readonly locale: string;
+  readonly measureSystem: MeasureSystem;
+  /** 0 is Sunday. */
+  readonly firstWeekday: number;
+}
+
+/** Loads and switches to the language too. */
+export async function applyPreferences(settings: Settings): Promise<Preferences> {
+  const { tag, languages, region, firstWeekday } = deviceLocale();
+  const language = languageFor(settings.language, languages);
+  await switchLanguage(language);
+  const dateLocale = settings.language === null ? tag : [language, region].filter(Boolean).join('-');
+  const { currency, energyUnit } = settings;
+  const format = createFormatter({
+    locale: tag,
+    dateLocale,
+    currency,
+    energyUnit,
+    t: i18n.getFixedT(language),
+  });
+  return { settings, format, language, locale: tag, measureSystem: measureSystemOf(region), firstWeekday };
+}

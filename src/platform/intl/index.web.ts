@@ -1,0 +1,2 @@
+// Browsers have all of Intl, so they are spared the polyfill.
+export {};

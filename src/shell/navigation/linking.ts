@@ -1,0 +1,38 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { SECTION_ROUTES, STACK_ROUTES } from '../routes/all';
+import type { Route } from '../routes/route';
+
+const pathsOf = (routes: readonly Route[]): Record<string, string> =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+const TODAY = '/day';
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: [`${String(Constants.expoConfig?.scheme)}://`],
+  config: {
+    // A screen opened by a link has the tabs beneath it, so Back leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Day: 'day/:day?', ...pathsOf(SECTION_ROUTES) } },
+      ...pathsOf(STACK_ROUTES),
+    },
+  } as LinkingOptions<ParamListBase>['config'],
+  getStateFromPath(path, config) {
+    try {
+      return getStateFromPath(path, config) ?? getStateFromPath(TODAY, config);
+    } catch {
+      // Broken percent-escapes throw.
+      return getStateFromPath(TODAY, config);
+    }
+  },
+  getPathFromState(state, config) {
+    const path = getPathFromState(state, config);
+    return path === TODAY ? '/' : path;
+  },
+};

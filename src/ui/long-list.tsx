@@ -1,0 +1,70 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { LIST_END } from './screen';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface Props<Item> {
+  readonly items: readonly Item[];
+  readonly keyOf: (item: Item) => string;
+  readonly renderItem: (item: Item) => ReactNode;
+  /** Scrolls with the rows. */
+  readonly header?: ReactElement;
+  readonly footer?: ReactElement;
+  /** For a list in a sheet, which is a card already. */
+  readonly bare?: boolean;
+  readonly onEndReached?: () => void;
+}
+
+const useStyles = makeStyles((colors) => ({
+  list: { flex: 1 },
+  content: { paddingBottom: LIST_END },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { gap: space.md, paddingTop: space.md },
+  row: { backgroundColor: colors.card, paddingHorizontal: space.lg },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, paddingTop: space.sm },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    paddingBottom: space.sm,
+  },
+}));
+
+/** Rows of any number, drawn as one card. Only those near the screen are mounted. */
+export function LongList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  bare,
+  onEndReached,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <LegendList
+      data={items}
+      extraData={renderItem}
+      keyExtractor={keyOf}
+      estimatedItemSize={52}
+      drawDistance={400}
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+      renderItem={({ item, index }) => (
+        <View
+          style={
+            !bare && [styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]
+          }
+        >
+          {renderItem(item)}
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from './theme';
+import { COLUMN, space } from './tokens';
+
+export interface ScreenProps {
+  readonly header?: ReactNode;
+  /** Stays under the thumb, and above the keyboard. */
+  readonly footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a long list. */
+  readonly scroll?: boolean;
+  /** The tab bar keeps clear of the home bar, so the screen above it need not. */
+  readonly aboveTabBar?: boolean;
+  /** Floats over the bottom of the content. */
+  readonly overlay?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** Room at the end of a list, so that its last row can be scrolled clear of a toast. */
+export const LIST_END = 72;
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  grow: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.md },
+  header: { paddingTop: space.sm, paddingBottom: space.xs },
+  content: { gap: space.md, paddingTop: space.xs },
+  scrolled: { paddingBottom: LIST_END },
+  footer: { gap: space.sm, paddingVertical: space.sm },
+}));
+
+/** A page: clear of the system's bars and the keyboard, and a centred column on a wide window. */
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  aboveTabBar,
+  overlay,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+      <View
+        role="main"
+        style={[
+          styles.grow,
+          {
+            paddingTop: top,
+            paddingBottom: aboveTabBar ? 0 : bottom,
+            paddingLeft: left,
+            paddingRight: right,
+          },
+        ]}
+      >
+        {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+        <View style={styles.grow}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content, styles.scrolled]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.content, styles.grow]}>{children}</View>
+          )}
+          {overlay}
+        </View>
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,99 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ShownContext } from './auto-focus';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { COLUMN, radius, space } from './tokens';
+
+interface Props {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly onClose: () => void;
+  /** Stays in view above the keyboard while the rest scrolls. */
+  readonly footer?: ReactNode;
+  /** For content that scrolls by itself, such as a long list. The sheet then takes its full height. */
+  readonly tall?: boolean;
+  readonly children?: ReactNode;
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+  title: { paddingTop: space.sm },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.md },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+}));
+
+/**
+ * A short task at the bottom of the screen. It is open while it is mounted.
+ * iOS presents one modal from another, so a sheet that leads to a second renders it among its children.
+ */
+export function Sheet({ title, subtitle, onClose, footer, tall, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onShow={() => setShown(true)}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            { marginTop: insets.top + space.xl, paddingBottom: Math.max(insets.bottom, space.lg) },
+          ]}
+        >
+          <Row top style={styles.header}>
+            <Column grow gap="none" style={styles.title}>
+              <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="note">{subtitle}</Text> : null}
+            </Column>
+            <IconButton icon={X} tone="quiet" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ShownContext value={shown}>
+            {tall ? (
+              <View style={[styles.content, styles.tall]}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+          </ShownContext>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
