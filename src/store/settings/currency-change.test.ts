@@ -4,7 +4,7 @@ import { addProduct, grams, logProduct } from '@test/support/foods';
 import { testStore, USD } from '@test/support/test-store';
 import { loadDayEntries } from '../diary/entry-queries';
 import { loadProducts } from '../products/product-queries';
-import { changeCurrency, countAmountsToRound } from './currency-change';
+import { changeCurrency, wouldLoseDecimals } from './currency-change';
 import { loadSettings } from './settings';
 import { loadTargets, setBudget } from './targets';
 
@@ -26,30 +26,30 @@ async function diary({ price, eaten, budget }) {
       };
     });
   const change = (currency) => store.write((tx) => changeCurrency(tx, currency));
-  const toRound = (currency) => store.read((db) => countAmountsToRound(db, currency));
-  return { store, sql, amounts, change, toRound };
+  const asksFirst = (currency) => store.read((db) => wouldLoseDecimals(db, currency));
+  return { store, sql, amounts, change, asksFirst };
 }
 
 test('a change of currency keeps every figure, there and back', async () => {
-  const { store, amounts, change, toRound } = await diary({ price: 400, eaten: 150, budget: 1000 });
+  const { store, amounts, change, asksFirst } = await diary({ price: 400, eaten: 150, budget: 1000 });
   await change(KWD);
   expect(await amounts()).toEqual({ cost: 1200, loggedPrice: 4000, price: 4000, budget: 10_000 });
   expect((await store.read(loadSettings)).currency).toEqual(KWD);
-  expect(await toRound(USD)).toBe(0);
+  expect(await asksFirst(USD)).toBe(false);
   await change(USD);
   expect(await amounts()).toEqual({ cost: 120, loggedPrice: 400, price: 400, budget: 1000 });
 });
 
 test('whole amounts lose nothing in yen, so there is nothing to ask', async () => {
-  const { amounts, change, toRound } = await diary({ price: 400, eaten: 250, budget: 1000 });
-  expect(await toRound(JPY)).toBe(0);
+  const { amounts, change, asksFirst } = await diary({ price: 400, eaten: 250, budget: 1000 });
+  expect(await asksFirst(JPY)).toBe(false);
   await change(JPY);
   expect(await amounts()).toEqual({ cost: 2, loggedPrice: 4, price: 4, budget: 10 });
 });
 
-test('lost decimals are counted first, round half up, and leave a budget above 0', async () => {
-  const { amounts, change, toRound } = await diary({ price: 250, eaten: 98, budget: 30 });
-  expect(await toRound(JPY)).toBe(4);
+test('lost decimals are asked about first, round half up, and leave a budget above 0', async () => {
+  const { amounts, change, asksFirst } = await diary({ price: 250, eaten: 98, budget: 30 });
+  expect(await asksFirst(JPY)).toBe(true);
   await change(JPY);
   expect(await amounts()).toEqual({ cost: 0, loggedPrice: 3, price: 3, budget: 1 });
 });

@@ -1,33 +1,37 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Currency } from '@/domain/money/money';
+import type { Flag } from '../db/columns';
 import type { Db, Tx } from '../db/store';
 import { loadSettings } from './settings';
 
 interface MoneyColumn {
   readonly table: RawBuilder<unknown>;
   readonly column: RawBuilder<unknown>;
+  /** It is the price of the food that is copied into the same row. */
+  readonly pricesFoodCopy: boolean;
 }
 
 /** Read from the database itself, so that a table added later cannot be forgotten. */
 async function loadMoneyColumns(db: Db): Promise<MoneyColumn[]> {
-  const { rows } = await sql<{ tableName: string; columnName: string }>`
-    SELECT t.name AS tableName, c.name AS columnName
+  const { rows } = await sql<{ tableName: string; columnName: string; pricesFoodCopy: Flag }>`
+    SELECT t.name AS tableName, c.name AS columnName,
+      c.name = 'priceMinor' AND 'food' IN (SELECT name FROM pragma_table_info(t.name)) AS pricesFoodCopy
     FROM sqlite_schema AS t, pragma_table_info(t.name) AS c
     WHERE t.type = 'table' AND c.name GLOB '*Minor'`.execute(db);
-  return rows.map((row) => ({ table: sql.id(row.tableName), column: sql.id(row.columnName) }));
+  return rows.map((row) => ({ table: sql.id(row.tableName), column: sql.id(row.columnName), pricesFoodCopy: row.pricesFoodCopy === 1 }));
 }
 
-/** How many stored amounts have more decimals than this currency can hold. */
-export async function countAmountsToRound(db: Db, { decimals }: Currency): Promise<number> {
+/** Whether some stored amount has more decimals than this currency can hold. */
+export async function wouldLoseDecimals(db: Db, { decimals }: Currency): Promise<boolean> {
   const lost = (await loadSettings(db)).currency.decimals - decimals;
-  if (lost <= 0) return 0;
-  let amounts = 0;
-  for (const { table, column } of await loadMoneyColumns(db)) {
-    const { rows } = await sql<{ amounts: number }>`
-      SELECT count(*) AS amounts FROM ${table} WHERE ${column} % ${sql.lit(10 ** lost)} != 0`.execute(db);
-    amounts += rows[0]?.amounts ?? 0;
+  for (const { table, column, pricesFoodCopy } of lost > 0 ? await loadMoneyColumns(db) : []) {
+    // A pot's price is kept to a millionth, so its last digits are none that anyone sees.
+    const isSeen = pricesFoodCopy ? sql`food ->> 'priceDivisor' IS NULL` : sql`true`;
+    const { rows } = await sql`
+      SELECT 1 FROM ${table} WHERE ${column} % ${sql.lit(10 ** lost)} != 0 AND ${isSeen} LIMIT 1`.execute(db);
+    if (rows.length > 0) return true;
   }
-  return amounts;
+  return false;
 }
 
 async function dropDecimals(db: Db, { table, column }: MoneyColumn, lost: number): Promise<void> {
