@@ -59,12 +59,17 @@ export function columnOf(heading: string, index: number): Column | null {
   const whole = FIELD_OF.get(words);
   if (whole) return { field: whole, index, heading };
 
-  const nutrient = FIELD_OF.get(words.replace(PER_100, '').replace(/(?: in)? (?:g|grams)$|(calories) kcal$/, '$1'));
+  const nutrient = FIELD_OF.get(
+    words.replace(PER_100, '').replace(/(?: in)? (?:g|grams)$|(calories) kcal$/, '$1'),
+  );
   if (nutrient && ['kcal', 'kJ', 'protein', 'carbs', 'fat'].includes(nutrient)) {
     return { field: nutrient, index, heading, isPer100: PER_100.test(words) };
   }
 
-  const [, first = '', sign] = /^(\S+?) ?(?:in )?\(?([A-Z]{3}|[A-Z]{0,2}[$£¥\u20a0-\u20cf])\)?$/.exec(heading.normalize('NFKC').trim()) ?? [];
+  const [, first = '', sign] =
+    /^(\S+?) ?(?:in )?\(?([A-Z]{3}|[A-Z]{0,2}[$£¥\u20a0-\u20cf])\)?$/.exec(
+      heading.normalize('NFKC').trim(),
+    ) ?? [];
   const money = FIELD_OF.get(plainWords(first));
   return money === 'cost' || money === 'price' ? { field: money, index, heading, sign } : null;
 }

@@ -7,9 +7,10 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 export type DateReadings = Readonly<Record<DateOrder, DayKey | null>>;
 
 // How each month's name starts in English, German, French and Spanish.
-const MONTHS = 'jan|ene feb|fev mar|mrz apr|avr|abr ma[iy] jun|juin jul|juil aug|aou|ago sep|set o[ck]t nov de[cz]|dic'
-  .split(' ')
-  .map((starts) => new RegExp(`^(?:${starts})`));
+const MONTHS =
+  'jan|ene feb|fev mar|mrz apr|avr|abr ma[iy] jun|juin jul|juil aug|aou|ago sep|set o[ck]t nov de[cz]|dic'
+    .split(' ')
+    .map((starts) => new RegExp(`^(?:${starts})`));
 
 const TIME = /(?:^|[\sT])(\d{1,2}):(\d\d)(?::[\d.]+)?\s?([ap])?.*$/i;
 const FIRST_YEAR = 1970;
@@ -24,7 +25,9 @@ function dayOf(year: string, month: string, day: string): DayKey | null {
 
 function namedMonth(text: string): string | null {
   // The last one counts, since a weekday such as "mardi" may come first.
-  const months = (plainWords(text).match(/[a-z]+/g) ?? []).map((word) => MONTHS.findIndex((start) => start.test(word)));
+  const months = (plainWords(text).match(/[a-z]+/g) ?? []).map((word) =>
+    MONTHS.findIndex((start) => start.test(word)),
+  );
   const month = months.findLast((index) => index >= 0);
   return month === undefined ? null : String(month + 1);
 }
@@ -44,7 +47,8 @@ export function readDate(cell: string): DateReadings {
   const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = parts;
   const month = parts.length === 2 ? namedMonth(text) : null;
-  if (month) return inEitherOrder(first.length === 4 ? dayOf(first, month, second) : dayOf(second, month, first));
+  if (month)
+    return inEitherOrder(first.length === 4 ? dayOf(first, month, second) : dayOf(second, month, first));
   // "26-12-13" may start or end with its year.
   if (parts.length !== 3 || /^\d\d-\d\d-\d\d$/.test(text)) return inEitherOrder(null);
   if (first.length === 4) return inEitherOrder(dayOf(first, second, third));

@@ -38,7 +38,9 @@ function readName(reader: RowReader, kind: FileKind, mayBeBlank: boolean): strin
   if (name.ok) return name.value;
   if (name.problem === 'required') return mayBeBlank ? '' : (reader.refuse('name', 'required') ?? '');
   reader.adjustments.push('nameShortened');
-  return `${Array.from(text).slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+  return `${Array.from(text)
+    .slice(0, MAX_NAME_LENGTH - 1)
+    .join('')}…`;
 }
 
 function readQuantity(reader: RowReader, { measureOf }: EntryRules): Quantity | null {
@@ -65,10 +67,12 @@ export function readEntry(reader: RowReader, rules: EntryRules): ImportedEntry |
     nutrients: perNutrient((nutrient) => reader.nutrient(nutrient)),
     eatingOut: reader.flag('eatingOut'),
   });
-  const exceeds = (value: number | null, max: number): boolean => (value ?? 0) > (isExported ? MAX_EXPORTED_FIGURE : max);
+  const exceeds = (value: number | null, max: number): boolean =>
+    (value ?? 0) > (isExported ? MAX_EXPORTED_FIGURE : max);
   if (exceeds(helping.costMinor, maxPrice(reader.format.currency))) reader.refuse('cost', 'tooLarge');
   for (const nutrient of NUTRIENTS) {
-    if (exceeds(helping.nutrients[nutrient], MAX_NUTRIENT)) reader.refuse(cells[nutrient] ? nutrient : 'kJ', 'tooLarge');
+    if (exceeds(helping.nutrients[nutrient], MAX_NUTRIENT))
+      reader.refuse(cells[nutrient] ? nutrient : 'kJ', 'tooLarge');
   }
   const planned = reader.flag('planned');
   if (day === null || reader.problem) return null;

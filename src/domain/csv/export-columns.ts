@@ -40,7 +40,9 @@ export function entryColumns({ code }: Currency): SheetColumn<Entry>[] {
     unit: ({ quantity }) => quantity && unitWord(quantity.measure),
     cost: ({ costMinor }) => ({ money: costMinor }),
     currency: () => code,
-    ...Object.fromEntries(NUTRIENTS.map((nutrient) => [nutrient, ({ nutrients }: Entry) => nutrients[nutrient]])),
+    ...Object.fromEntries(
+      NUTRIENTS.map((nutrient) => [nutrient, ({ nutrients }: Entry) => nutrients[nutrient]]),
+    ),
     planned: ({ planned }) => planned,
     eatingOut: ({ eatingOut }) => eatingOut,
   });
@@ -51,7 +53,10 @@ function servingOf({ serving, portions }: Food): { count: number | undefined; un
   const { measure } = serving;
   const size = isNamed(measure) && portions?.find(({ name }) => name === portionName(measure))?.size;
   if (!size) return { count: countCell(serving), unit: unitWord(measure) };
-  return { count: approximate(times(countRatio(serving.count), countRatio(size.count))), unit: unitWord(size.measure) };
+  return {
+    count: approximate(times(countRatio(serving.count), countRatio(size.count))),
+    unit: unitWord(size.measure),
+  };
 }
 
 export type ProductAtShop = Product & { readonly shop: string | null };
@@ -69,7 +74,9 @@ export function productColumns({ code }: Currency): SheetColumn<ProductAtShop>[]
     servingCount: ({ food }) => servingOf(food).count,
     servingUnit: ({ food }) => servingOf(food).unit,
     nutrientsPer: ({ food }) => `${nutrientBasis(food.unit)} ${food.unit}`,
-    ...Object.fromEntries(NUTRIENTS.map((nutrient) => [nutrient, ({ food }: Product) => food.nutrients[nutrient]])),
+    ...Object.fromEntries(
+      NUTRIENTS.map((nutrient) => [nutrient, ({ food }: Product) => food.nutrients[nutrient]]),
+    ),
     pieceGrams: ({ food }) => ofMilli(food.pieceGramsMilli),
     density: ({ food }) => ofMilli(food.densityMilli),
     cookedYield: ({ food }) => ofMilli(food.yieldMilli),
@@ -93,6 +100,9 @@ export function dayColumns({ code }: Currency, targets: TargetHistory): SheetCol
     ]),
     ['entries', ({ entries }) => entries],
     ['without price', ({ unpriced }) => unpriced],
-    ...NUTRIENTS.map((nutrient): SheetColumn<Day> => [`without ${nutrient}`, ({ unknown }) => unknown[nutrient]]),
+    ...NUTRIENTS.map((nutrient): SheetColumn<Day> => [
+      `without ${nutrient}`,
+      ({ unknown }) => unknown[nutrient],
+    ]),
   ];
 }

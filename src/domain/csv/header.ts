@@ -41,7 +41,9 @@ function kindOf(found: readonly Column[], headings: readonly string[]): Parsed<F
   if (!has('name')) {
     const isMealTotals = has('date') && has('meal') && !has('quantity');
     if (isMealTotals && says('saturated fat', 'trans fat', 'sodium mg')) return accept('myFitnessPal');
-    return refuse(has('date') && !has('meal') && says('entries', 'completed') ? 'dailyTotals' : 'noNameColumn');
+    return refuse(
+      has('date') && !has('meal') && says('entries', 'completed') ? 'dailyTotals' : 'noNameColumn',
+    );
   }
   const isCatalogue = has('date') ? has('packCount') : has('packCount', 'price', 'barcode', 'brand', 'shop');
   if (isCatalogue && !has('meal')) return accept('products');

@@ -48,7 +48,9 @@ export function mealMapping(chosen: ReadonlyMap<string, MealChoice>): {
     },
     unknownMeals: () =>
       [...tallies.values()]
-        .map((tally): UnknownMeal => (tally.choice === 'byTime' && !tally.hasTimes ? { ...tally, choice: 'snack' } : tally))
+        .map((tally): UnknownMeal =>
+          tally.choice === 'byTime' && !tally.hasTimes ? { ...tally, choice: 'snack' } : tally,
+        )
         .sort((a, b) => b.rows - a.rows),
   };
 }

@@ -61,11 +61,13 @@ export function productChanges(
   for (const { details, code, shop } of rows) {
     const key = nameKey(details);
     const scanned = code?.readings.map((gtin) => byBarcode.get(gtin)).find((found) => found !== undefined);
-    const index = scanned ?? uncodedByName.get(key) ?? (code ? undefined : byName.get(key)) ?? addProduct(null, details);
+    const index =
+      scanned ?? uncodedByName.get(key) ?? (code ? undefined : byName.get(key)) ?? addProduct(null, details);
     const { priceMinor, pack } = details.food;
     const change = changes[index];
     // The price of a package whose unit does not convert could not cost any amount of the product.
-    if (priceMinor === null || pack === null || !change || amountOf(change.details.food, pack) === null) continue;
+    if (priceMinor === null || pack === null || !change || amountOf(change.details.food, pack) === null)
+      continue;
     const price = { priceMinor, pack, shop };
     if (!prices.has(`${index}\n${priceKey(price, shop)}`)) change.prices.push(price);
     notePrice(index, price);

@@ -37,7 +37,11 @@ function habitOf<Choice, Example>(seen: ReadonlySet<Choice>, doubt: Example | nu
   return seen.size === 1 && only !== undefined ? { shown: only, doubt: null } : { shown: null, doubt };
 }
 
-export async function surveyNotation({ kind, rows }: Table, currency: Currency, pace: Pace): Promise<Notation> {
+export async function surveyNotation(
+  { kind, rows }: Table,
+  currency: Currency,
+  pace: Pace,
+): Promise<Notation> {
   const [orders, marks] = [new Set<DateOrder>(), new Set<DecimalMark>()];
   const doubts: { date: DateDoubt | null; number: Doubt | null } = { date: null, number: null };
   const dateOf = remembering(readDate);

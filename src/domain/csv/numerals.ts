@@ -49,6 +49,10 @@ export function readNumeral(numeral: string, fileMark: DecimalMark): string | nu
     return value < 1e15 ? value.toFixed(10) : null;
   }
   const decimal = decimalMarkOf(numeral) ?? fileMark;
-  const parsed = parseDecimal(numeral.replace(/[\s'’]/g, ''), { decimal, group: otherMark(decimal) }, MAX_DECIMALS);
+  const parsed = parseDecimal(
+    numeral.replace(/[\s'’]/g, ''),
+    { decimal, group: otherMark(decimal) },
+    MAX_DECIMALS,
+  );
   return parsed.ok ? parsed.value : null;
 }

@@ -25,7 +25,10 @@ type MeasureOf = (word: string) => Measure;
 function readBarcode(reader: RowReader): string {
   const text = reader.text('barcode').normalize('NFKC');
   if (/^\d[.,]?\d*E\+?\d+$/i.test(text)) return reader.refuse('barcode', 'barcodeRounded') ?? '';
-  const digits = text.replace(/^="(.*)"$/, '$1').replace(/[.,]0{1,2}$/, '').replace(/[.,'’]/g, '');
+  const digits = text
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/[.,]0{1,2}$/, '')
+    .replace(/[.,'’]/g, '');
   if (!/^\d{5,7}$/.test(digits)) return digits;
   // Zeros in front change no longer code, since the key is padded anyway. A UPC-E needs its own back.
   const padded = digits.padStart(8, '0');
@@ -86,7 +89,10 @@ function draftOfRow(reader: RowReader, measureOf: MeasureOf): ProductDraft {
 /** A row goes through the same rules as the product form. Null where it breaks one. */
 export function readProduct(reader: RowReader, measureOf: MeasureOf): ImportedProduct | null {
   const draft = draftOfRow(reader, measureOf);
-  const { details, code, problems } = readDraft(draft, { marks: PLAIN_MARKS, currency: reader.format.currency });
+  const { details, code, problems } = readDraft(draft, {
+    marks: PLAIN_MARKS,
+    currency: reader.format.currency,
+  });
   for (const [field, noted] of Object.entries(problems)) {
     if (noted) reader.refuse(field === 'price' ? 'cost' : (field as Field), noted.problem);
   }

@@ -27,7 +27,10 @@ test.each([
 
 test('blank figures stay unknown, and an unknown unit is a named portion', async () => {
   const [bread, water] = (await readCsv(csvSample('cronometer.csv'))).entries;
-  expect(bread).toMatchObject({ quantity: { count: '2', measure: 'named:slice' }, nutrients: { carbs: 30.91 } });
+  expect(bread).toMatchObject({
+    quantity: { count: '2', measure: 'named:slice' },
+    nutrients: { carbs: 30.91 },
+  });
   expect(water).toMatchObject({ costMinor: null, food: null, nutrients: { kcal: 0, protein: null } });
 });
 
@@ -39,30 +42,59 @@ test('exercise and deleted rows of Lose It are not food, also where Meal is call
 
 describe('dates', () => {
   test.each([
-    '13/12/2026', '12/13/2026', '12/13/26', '13.12.2026', '13. 12. 2026', '2026/12/13', '20261213', '46369', '46369.75',
-    '13 Dec 2026', '13-Dec-26', 'Sunday, December 13th, 2026', '13. Dezember 2026', 'dim. 13 déc. 2026',
-    '13 de diciembre de 2026', '2026年12月13日', '2026-12-13T23:30:00-08:00', '12/13/2026 11:30 PM',
+    '13/12/2026',
+    '12/13/2026',
+    '12/13/26',
+    '13.12.2026',
+    '13. 12. 2026',
+    '2026/12/13',
+    '20261213',
+    '46369',
+    '46369.75',
+    '13 Dec 2026',
+    '13-Dec-26',
+    'Sunday, December 13th, 2026',
+    '13. Dezember 2026',
+    'dim. 13 déc. 2026',
+    '13 de diciembre de 2026',
+    '2026年12月13日',
+    '2026-12-13T23:30:00-08:00',
+    '12/13/2026 11:30 PM',
   ])('%s is 13 December', async (date) => {
     expect((await rowOf({ date })).day).toBe('2026-12-13');
   });
 
-  test.each(['2026-02-30', '13/13/2026', '26-12-13', '13/12', '1900-01-01', '12345', 'yesterday'])('%s is refused', async (date) => {
-    expect(await rowOf({ date })).toEqual({ line: 2, reason: 'notADate', column: 'date', value: date });
-  });
+  test.each(['2026-02-30', '13/13/2026', '26-12-13', '13/12', '1900-01-01', '12345', 'yesterday'])(
+    '%s is refused',
+    async (date) => {
+      expect(await rowOf({ date })).toEqual({ line: 2, reason: 'notADate', column: 'date', value: date });
+    },
+  );
 
   test('one date that shows the order settles the others', async () => {
     const reading = await readCsv(rows('date,name', '03/04/2026,Tea', '03/14/2026,Tea'));
-    expect(reading).toMatchObject({ needsAnswer: false, entries: [{ day: '2026-03-04' }, { day: '2026-03-14' }] });
+    expect(reading).toMatchObject({
+      needsAnswer: false,
+      entries: [{ day: '2026-03-04' }, { day: '2026-03-14' }],
+    });
   });
 
-  test.each([[['04/04/2026']], [['14/03/2026', '03/14/2026']]])('beside %j, the order of 03/04 is asked', async (others) => {
-    const file = rows('date,name', '03/04/2026,Tea', ...others.map((date) => `${date},Tea`));
-    const open = await readCsv(file);
-    expect(open.needsAnswer).toBe(true);
-    expect(open.notation.dateOrder.doubt).toEqual({ line: 2, text: '03/04/2026', dayFirst: '2026-04-03', monthFirst: '2026-03-04' });
-    const answered = await readCsv(file, { dateOrder: 'monthFirst' });
-    expect([answered.needsAnswer, answered.entries[0].day]).toEqual([false, '2026-03-04']);
-  });
+  test.each([[['04/04/2026']], [['14/03/2026', '03/14/2026']]])(
+    'beside %j, the order of 03/04 is asked',
+    async (others) => {
+      const file = rows('date,name', '03/04/2026,Tea', ...others.map((date) => `${date},Tea`));
+      const open = await readCsv(file);
+      expect(open.needsAnswer).toBe(true);
+      expect(open.notation.dateOrder.doubt).toEqual({
+        line: 2,
+        text: '03/04/2026',
+        dayFirst: '2026-04-03',
+        monthFirst: '2026-03-04',
+      });
+      const answered = await readCsv(file, { dateOrder: 'monthFirst' });
+      expect([answered.needsAnswer, answered.entries[0].day]).toEqual([false, '2026-03-04']);
+    },
+  );
 
   test('a later day is planned whatever the file says, and one that cannot be browsed is refused', async () => {
     expect((await rowOf({ date: '2027-01-06' })).planned).toBe(false);
@@ -75,24 +107,47 @@ describe('dates', () => {
 
 describe('numbers', () => {
   test.each([
-    ['1,51', 151], ['$1,234.50', 123_450], ['1.234,50 €', 123_450], ['1\u00a0234,5', 123_450], ["CHF 1'234.50", 123_450],
-    ['.5', 50], ['2.1E-01', 21], ['０．２１', 21], ['12 kr', 1200], ['0', 0], ['n/a', null], ['-', null], ['0.215', 22],
+    ['1,51', 151],
+    ['$1,234.50', 123_450],
+    ['1.234,50 €', 123_450],
+    ['1\u00a0234,5', 123_450],
+    ["CHF 1'234.50", 123_450],
+    ['.5', 50],
+    ['2.1E-01', 21],
+    ['０．２１', 21],
+    ['12 kr', 1200],
+    ['0', 0],
+    ['n/a', null],
+    ['-', null],
+    ['0.215', 22],
   ])('a cost of %s is %s', async (cost, costMinor) => {
     expect((await rowOf({ cost })).costMinor).toBe(costMinor);
   });
 
   test.each([
-    ['cost', 'about 2', 'notANumber'], ['cost', '50¢', 'notANumber'], ['cost', '1,2,3', 'notANumber'], ['cost', '#DIV/0!', 'notANumber'],
-    ['cost', '-2.20', 'negative'], ['cost', '($2.20)', 'negative'], ['cost', '100000', 'tooLarge'],
-    ['kcal', 'Infinity', 'notANumber'], ['kcal', '1E+99', 'notANumber'], ['kcal', '176 kJ', 'notANumber'],
-    ['protein', '800 mg', 'notANumber'], ['quantity', '10001', 'tooLarge'], ['quantity', '2-3', 'notANumber'],
+    ['cost', 'about 2', 'notANumber'],
+    ['cost', '50¢', 'notANumber'],
+    ['cost', '1,2,3', 'notANumber'],
+    ['cost', '#DIV/0!', 'notANumber'],
+    ['cost', '-2.20', 'negative'],
+    ['cost', '($2.20)', 'negative'],
+    ['cost', '100000', 'tooLarge'],
+    ['kcal', 'Infinity', 'notANumber'],
+    ['kcal', '1E+99', 'notANumber'],
+    ['kcal', '176 kJ', 'notANumber'],
+    ['protein', '800 mg', 'notANumber'],
+    ['quantity', '10001', 'tooLarge'],
+    ['quantity', '2-3', 'notANumber'],
   ])('a %s of %s is refused as %s', async (column, value, reason) => {
     expect(await rowOf({ [column]: value })).toEqual({ line: 2, column, value, reason });
   });
 
   test('1.160 follows the rest of the file, and is asked where nothing shows its meaning', async () => {
     const kcal = async (fat, answers) => {
-      const { entries, needsAnswer } = await readCsv(rows('date;name;kcal;fat', `2026-12-13;Pizza;1.160;${fat}`), answers);
+      const { entries, needsAnswer } = await readCsv(
+        rows('date;name;kcal;fat', `2026-12-13;Pizza;1.160;${fat}`),
+        answers,
+      );
       return needsAnswer ? 'asked' : entries[0].nutrients.kcal;
     };
     expect([await kcal('4,2'), await kcal('4.2'), await kcal('4')]).toEqual([1160, 1.16, 'asked']);
@@ -102,13 +157,20 @@ describe('numbers', () => {
 
   test('units are read from headings and from cells', async () => {
     expect((await rowOf({ 'Energy (kJ)': '176' })).nutrients.kcal).toBeCloseTo(42.07);
-    expect((await rowOf({ kcal: '220 kcal', 'Protein（g）': '8g' })).nutrients).toMatchObject({ kcal: 220, protein: 8 });
+    expect((await rowOf({ kcal: '220 kcal', 'Protein（g）': '8g' })).nutrients).toMatchObject({
+      kcal: 220,
+      protein: 8,
+    });
     expect((await rowOf({ quantity: '1½ cups' })).quantity).toEqual({ count: '1½', measure: 'cupUs' });
-    expect((await rowOf({ quantity: '1', unit: 'cup' }, {}, { system: 'metric' })).quantity.measure).toBe('cupMetric');
+    expect((await rowOf({ quantity: '1', unit: 'cup' }, {}, { system: 'metric' })).quantity.measure).toBe(
+      'cupMetric',
+    );
   });
 
   test('a column in an unexpected unit is named as unused, and not misread', async () => {
-    const reading = await readCsv(rows('date,name,Fat (%),kcal per 100 g,Mood', '2026-12-13,Tea,30,350,fine'));
+    const reading = await readCsv(
+      rows('date,name,Fat (%),kcal per 100 g,Mood', '2026-12-13,Tea,30,350,fine'),
+    );
     expect(reading.unused).toEqual(['Fat (%)', 'kcal per 100 g', 'Mood']);
     expect(reading.entries[0].nutrients).toMatchObject({ fat: null, kcal: null });
   });
@@ -117,9 +179,13 @@ describe('numbers', () => {
 describe('another currency', () => {
   test('a currency column is asked about, and nothing is converted', async () => {
     const file = rows('date,name,cost,currency', '2026-12-13,Ramen,980,JPY', '2026-12-13,Tea,2.50,usd');
-    const costs = async (foreignCosts) => (await readCsv(file, { foreignCosts })).entries.map((entry) => entry.costMinor);
+    const costs = async (foreignCosts) =>
+      (await readCsv(file, { foreignCosts })).entries.map((entry) => entry.costMinor);
     expect(await readCsv(file)).toMatchObject({ needsAnswer: true, foreignSigns: ['JPY'] });
-    expect([await costs('keep'), await costs('leaveOut')]).toEqual([[98_000, 250], [null, 250]]);
+    expect([await costs('keep'), await costs('leaveOut')]).toEqual([
+      [98_000, 250],
+      [null, 250],
+    ]);
   });
 
   test('a sign in a cell or a heading is pointed out', async () => {
@@ -136,11 +202,24 @@ describe('another currency', () => {
 test('an unknown meal goes by its name, then by the time, and can be changed', async () => {
   const file = rows(
     'date,time,meal,name',
-    ...['9:00,LUNCH.', ',Supper', ',supper', '7:40 AM,Other', '19:05,Other', ','].map((cells) => `2026-12-13,${cells},Tea`),
+    ...['9:00,LUNCH.', ',Supper', ',supper', '7:40 AM,Other', '19:05,Other', ','].map(
+      (cells) => `2026-12-13,${cells},Tea`,
+    ),
   );
   const { entries, unknownMeals } = await readCsv(file);
-  expect(entries.map(({ meal }) => meal)).toEqual(['lunch', 'dinner', 'dinner', 'breakfast', 'dinner', 'snack']);
-  expect(unknownMeals.map(({ name, rows, choice }) => [name, rows, choice])).toEqual([['Supper', 2, 'dinner'], ['Other', 2, 'byTime'], ['', 1, 'snack']]);
+  expect(entries.map(({ meal }) => meal)).toEqual([
+    'lunch',
+    'dinner',
+    'dinner',
+    'breakfast',
+    'dinner',
+    'snack',
+  ]);
+  expect(unknownMeals.map(({ name, rows, choice }) => [name, rows, choice])).toEqual([
+    ['Supper', 2, 'dinner'],
+    ['Other', 2, 'byTime'],
+    ['', 1, 'snack'],
+  ]);
   const changed = await readCsv(file, { meals: new Map([[unknownMeals[0].key, 'snack']]) });
   expect(changed.entries.slice(1, 3).map(({ meal }) => meal)).toEqual(['snack', 'snack']);
 });
@@ -160,15 +239,28 @@ describe('products', () => {
 
   test('a price list gives products with their packages and shops', async () => {
     expect((await readCsv(products)).products).toMatchObject([
-      { shop: 'Valley Foods', details: { barcode: '00042100005264', food: { priceMinor: 349, pack: { count: '1', measure: 'kg' } } } },
+      {
+        shop: 'Valley Foods',
+        details: {
+          barcode: '00042100005264',
+          food: { priceMinor: 349, pack: { count: '1', measure: 'kg' } },
+        },
+      },
       { details: { food: { unit: 'ml', pack: { count: '64', measure: 'flOzUs' } } } },
       { shop: 'Corner Market', details: { food: { unit: 'pc', nutrients: { kcal: 72 } } } },
     ]);
   });
 
-  test.each(['0042100005264', "'042100005264", '"42,100,005,264"', '42.100.005.264', '42 100 005 264', '42100005264.0', '4252614'])(
-    'the barcode %s is the same code',
-    async (barcode) => expect((await withOats('42100005264', barcode)).barcode).toBe('00042100005264'),
+  test.each([
+    '0042100005264',
+    "'042100005264",
+    '"42,100,005,264"',
+    '42.100.005.264',
+    '42 100 005 264',
+    '42100005264.0',
+    '4252614',
+  ])('the barcode %s is the same code', async (barcode) =>
+    expect((await withOats('42100005264', barcode)).barcode).toBe('00042100005264'),
   );
 
   test.each([

@@ -73,7 +73,9 @@ export async function readRows(
       return days[dateOrder] ?? days.dayFirst ?? days.monthFirst;
     }),
     // The three other apps are American, wherever they are used.
-    measureOf: remembering((word) => readUnit(word, ['diary', 'products'].includes(table.kind) ? system : 'us')),
+    measureOf: remembering((word) =>
+      readUnit(word, ['diary', 'products'].includes(table.kind) ? system : 'us'),
+    ),
     mealOf,
   };
 

@@ -40,7 +40,10 @@ export interface CellFormat {
 
 const UNKNOWN = /^(?:#?n\/?a|nan|null|none|unknown|[-–—?]+)$/i;
 const FRACTION = /^((?:\d+ )?\d+ ?\/ ?\d+|(?:\d+ ?)?[¼-¾⅐-⅞])\s*(.*)$/;
-const ANSWER_OF = bySpelling({ yes: 'yes,y,true,1,x,ja,wahr,oui,vrai,si,verdadero', no: 'no,n,false,0,nein,falsch,non,faux,falso' });
+const ANSWER_OF = bySpelling({
+  yes: 'yes,y,true,1,x,ja,wahr,oui,vrai,si,verdadero',
+  no: 'no,n,false,0,nein,falsch,non,faux,falso',
+});
 
 /** Reads one row's cells. A cell that cannot be read counts as blank, and the first such is `problem`. */
 export class RowReader {
@@ -91,7 +94,9 @@ export class RowReader {
   number(field: Field, unit: RegExp = /^(?:g|gr|grams?)?$/i): number | null {
     const figure = this.figure(field);
     if (figure === null) return null;
-    return figure.before === '' && unit.test(figure.after) ? Number(figure.numeral) : this.refuse(field, 'notANumber');
+    return figure.before === '' && unit.test(figure.after)
+      ? Number(figure.numeral)
+      : this.refuse(field, 'notANumber');
   }
 
   nutrient(nutrient: Nutrient): number | null {

@@ -22,7 +22,8 @@ function cellText(cell: Cell, { marks, currency }: SheetFormat): string {
   if (typeof cell === 'string') return guardText(cell);
   if (typeof cell === 'boolean') return cell ? 'yes' : 'no';
   if (typeof cell === 'object' && 'day' in cell) return cell.day;
-  const numeral = typeof cell === 'number' ? numberField(cell, marks) : moneyField(cell.money, marks, currency);
+  const numeral =
+    typeof cell === 'number' ? numberField(cell, marks) : moneyField(cell.money, marks, currency);
   // With a fourth decimal, no spreadsheet and no import can take "1.250" for more than a thousand.
   return isAmbiguous(numeral) ? `${numeral}0` : numeral;
 }

@@ -21,13 +21,7 @@ export interface Table extends Header {
 }
 
 export type FileProblem =
-  | HeaderProblem
-  | 'empty'
-  | 'notUtf8'
-  | 'tooLarge'
-  | 'tooManyRows'
-  | 'tooManyProducts'
-  | 'rowTooLong';
+  HeaderProblem | 'empty' | 'notUtf8' | 'tooLarge' | 'tooManyRows' | 'tooManyProducts' | 'rowTooLong';
 
 const ROWS_ABOVE_HEADER = 30;
 // Papa Parse takes quadratic time on quoted rows when it is given a large text in one piece.
@@ -83,7 +77,10 @@ function parseChunks(
 }
 
 function lineCount(cells: readonly string[]): number {
-  return cells.reduce((lines, cell) => (cell.includes('\n') ? lines + cell.split('\n').length - 1 : lines), 1);
+  return cells.reduce(
+    (lines, cell) => (cell.includes('\n') ? lines + cell.split('\n').length - 1 : lines),
+    1,
+  );
 }
 
 async function readRows(text: string, layout: Layout, pace: Pace): Promise<Parsed<Table, FileProblem>> {

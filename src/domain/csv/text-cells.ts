@@ -10,5 +10,8 @@ export function guardText(text: string): string {
 /** A cell's text on one line, without the apostrophe of `guardText`. */
 export function readText(cell: string): string {
   const text = cell.startsWith("'") && NOT_KEPT_AS_TEXT.test(cell) ? cell.slice(1) : cell;
-  return text.replace(/[\u0000-\u001f\u007f]+/g, ' ').normalize('NFC').trim();
+  return text
+    .replace(/[\u0000-\u001f\u007f]+/g, ' ')
+    .normalize('NFC')
+    .trim();
 }

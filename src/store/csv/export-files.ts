@@ -17,10 +17,16 @@ export type ExportKind = 'entries' | 'products' | 'days';
 
 const EVERY_DAY = { from: '0000-01-01', to: '9999-12-31' } as DayRange;
 
-export async function exportCsv(db: Db, kind: ExportKind, marks: NumberMarks, pace: Pace): Promise<Uint8Array> {
+export async function exportCsv(
+  db: Db,
+  kind: ExportKind,
+  marks: NumberMarks,
+  pace: Pace,
+): Promise<Uint8Array> {
   const { currency } = await loadSettings(db);
   const format = { marks, currency };
-  if (kind === 'entries') return writeSheet(await loadEntries(db, EVERY_DAY), entryColumns(currency), format, pace);
+  if (kind === 'entries')
+    return writeSheet(await loadEntries(db, EVERY_DAY), entryColumns(currency), format, pace);
   if (kind === 'days') {
     const columns = dayColumns(currency, await loadTargets(db));
     return writeSheet(await loadDayTotals(db, EVERY_DAY), columns, format, pace);

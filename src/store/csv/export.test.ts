@@ -19,15 +19,38 @@ import { loadEntries } from '../diary/entry-queries';
 import { setBudget } from '../settings/targets';
 import { exportCsv } from './export-files';
 
-const exported = (store, kind, locale = 'en-US') => store.read((db) => exportCsv(db, kind, marksOfLocale(locale), UNPACED));
+const exported = (store, kind, locale = 'en-US') =>
+  store.read((db) => exportCsv(db, kind, marksOfLocale(locale), UNPACED));
 const linesOf = (bytes) => Buffer.from(bytes).toString().trimEnd().split('\r\n');
 
-const awkward = fc.constantFrom('=1+1', '@home', "'=x", "''-", '+', '-5', '007', '1/2', 'a;=b', 'a,"b"', 'Total', 'n/a', 'cup', 'g', '[x]', 'serving', "'tis", '');
+const awkward = fc.constantFrom(
+  '=1+1',
+  '@home',
+  "'=x",
+  "''-",
+  '+',
+  '-5',
+  '007',
+  '1/2',
+  'a;=b',
+  'a,"b"',
+  'Total',
+  'n/a',
+  'cup',
+  'g',
+  '[x]',
+  'serving',
+  "'tis",
+  '',
+);
 // A text field gives one trimmed line of composed characters.
-const text = fc.oneof(awkward, fc.string({ unit: 'grapheme', maxLength: 12 }).map((typed) => typed.normalize('NFC').trim()));
+const text = fc.oneof(
+  awkward,
+  fc.string({ unit: 'grapheme', maxLength: 12 }).map((typed) => typed.normalize('NFC').trim()),
+);
 const thousandths = (min, max) => fc.integer({ min, max: max * 1000 }).map((value) => value / 1000);
-const anyEntry = fc.record(
-  {
+const anyEntry = fc
+  .record({
     day: fc.integer({ min: -4000, max: 30 }).map((days) => addDays('2027-01-06', days)),
     meal: fc.constantFrom(...MEALS),
     name: text,
@@ -44,26 +67,43 @@ const anyEntry = fc.record(
     nutrients: fc.record(perNutrient(() => fc.option(fc.oneof(thousandths(0, 999), fc.nat(5000))))),
     planned: fc.boolean(),
     eatingOut: fc.boolean(),
-  },
-).map((entry) => ({ ...entry, planned: entry.planned || entry.day > '2027-01-06' }));
+  })
+  .map((entry) => ({ ...entry, planned: entry.planned || entry.day > '2027-01-06' }));
 
 test("export then import keeps every entry's values, in any locale and currency", async () => {
-  const currencies = fc.constantFrom(USD, { code: 'JPY', decimals: 0, symbol: '¥' }, { code: 'KWD', decimals: 3, symbol: 'KD' });
+  const currencies = fc.constantFrom(
+    USD,
+    { code: 'JPY', decimals: 0, symbol: '¥' },
+    { code: 'KWD', decimals: 3, symbol: 'KD' },
+  );
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH');
   const valuesOf = async (store) =>
-    (await store.read((db) => loadEntries(db, { from: '2000-01-01', to: '2099-01-01' }))).map(({ id, loggedAt, ...values }) => values);
+    (await store.read((db) => loadEntries(db, { from: '2000-01-01', to: '2099-01-01' }))).map(
+      ({ id, loggedAt, ...values }) => values,
+    );
   await fc.assert(
-    fc.asyncProperty(fc.array(anyEntry, { minLength: 1 }), currencies, locales, async (entries, currency, locale) => {
-      const [{ store: source }, { store: target }] = [await testStore({ currency }), await testStore({ currency })];
-      await source.write((tx) =>
-        changeEntries(tx, { before: [], after: entries.map((entry) => ({ ...freeHelping(entry), id: newId(), loggedAt: tx.now })) }),
-      );
-      const file = await exported(source, 'entries', locale);
-      expect(await readCsv(file, {}, { currency })).toMatchObject({ problems: [], needsAnswer: false });
-      await importCsv(target, file);
-      expect(await valuesOf(target)).toEqual(await valuesOf(source));
-      expect(await importCsv(source, file)).toBeNull();
-    }),
+    fc.asyncProperty(
+      fc.array(anyEntry, { minLength: 1 }),
+      currencies,
+      locales,
+      async (entries, currency, locale) => {
+        const [{ store: source }, { store: target }] = [
+          await testStore({ currency }),
+          await testStore({ currency }),
+        ];
+        await source.write((tx) =>
+          changeEntries(tx, {
+            before: [],
+            after: entries.map((entry) => ({ ...freeHelping(entry), id: newId(), loggedAt: tx.now })),
+          }),
+        );
+        const file = await exported(source, 'entries', locale);
+        expect(await readCsv(file, {}, { currency })).toMatchObject({ problems: [], needsAnswer: false });
+        await importCsv(target, file);
+        expect(await valuesOf(target)).toEqual(await valuesOf(source));
+        expect(await importCsv(source, file)).toBeNull();
+      },
+    ),
   );
 });
 
@@ -101,7 +141,9 @@ test('a file is written as the spreadsheets of the locale read it, and names sta
     "2027-01-07,lunch,'@home,,,1.20,USD,,,,1.25,yes,no",
     '2027-01-07,lunch,"a;=b",,,1.20,USD,,,,1.25,yes,no',
   ]);
-  expect(linesOf(await exported(store, 'entries', 'de-DE'))[1]).toBe(`2027-01-07;lunch;'=1+1;;;"1,20";USD;;;;"1,25";yes;no`);
+  expect(linesOf(await exported(store, 'entries', 'de-DE'))[1]).toBe(
+    `2027-01-07;lunch;'=1+1;;;"1,20";USD;;;;"1,25";yes;no`,
+  );
 });
 
 test("daily totals have each day's own budget, say what they lack, and are not imported", async () => {

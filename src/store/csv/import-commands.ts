@@ -16,7 +16,8 @@ async function addProducts(tx: Tx, changes: readonly ProductChange[], pace: Pace
   const newPrices: NewPrice[] = [];
   for (const [index, { id, details, prices }] of changes.entries()) {
     await pace(index / changes.length);
-    const productId = id ?? (await createProduct(tx, { ...details, food: { ...details.food, priceMinor: null } }));
+    const productId =
+      id ?? (await createProduct(tx, { ...details, food: { ...details.food, priceMinor: null } }));
     for (const price of prices) newPrices.push({ ...price, productId });
   }
   await recordPrices(tx, newPrices);
@@ -26,7 +27,12 @@ async function addProducts(tx: Tx, changes: readonly ProductChange[], pace: Pace
  * Adds what the diary lacks, and gives null where that is nothing. It compares inside the transaction, so
  * two imports of one file can never both add it. A pace that rejects rolls everything back.
  */
-export async function importReading(tx: Tx, fileName: string, reading: Reading, pace: Pace): Promise<ImportRow | null> {
+export async function importReading(
+  tx: Tx,
+  fileName: string,
+  reading: Reading,
+  pace: Pace,
+): Promise<ImportRow | null> {
   const plan = await planImport(tx.db, reading, stepOf(pace, 0, 0.2));
   if (plan.entries.length === 0 && plan.products.length === 0) return null;
   const id = newId();
@@ -34,7 +40,10 @@ export async function importReading(tx: Tx, fileName: string, reading: Reading, 
   const batches = inBatches(plan.entries);
   for (const [index, batch] of batches.entries()) {
     await saving(index / batches.length);
-    await changeEntries(tx, { before: [], after: batch.map((entry) => ({ ...entry, id: newId(), loggedAt: tx.now })) });
+    await changeEntries(tx, {
+      before: [],
+      after: batch.map((entry) => ({ ...entry, id: newId(), loggedAt: tx.now })),
+    });
   }
   await addProducts(tx, plan.products, saving);
 
@@ -71,7 +80,9 @@ export async function undoImport({ db }: Tx, { id, endId, importedAt }: ImportRo
   );
   await sql`
     DELETE FROM product
-    WHERE ${isImported} AND updatedAt = ${importedAt} AND id NOT IN (${sql.join(uses, sql` UNION `)})`.execute(db);
+    WHERE ${isImported} AND updatedAt = ${importedAt} AND id NOT IN (${sql.join(uses, sql` UNION `)})`.execute(
+    db,
+  );
   await db.deleteFrom('csvImport').where('id', '=', id).execute();
   return (await db.selectFrom('product').select('id').where(isImported).execute()).length;
 }

@@ -18,7 +18,8 @@ export async function planImport(db: Db, { entries, products }: Reading, pace: P
   const days = daysCovered(entries);
   return {
     entries: days ? await newEntries(entries, await loadEntries(db, days), pace) : [],
-    products: products.length > 0 ? productChanges(products, await loadProducts(db), await loadShopPrices(db)) : [],
+    products:
+      products.length > 0 ? productChanges(products, await loadProducts(db), await loadShopPrices(db)) : [],
   };
 }
 

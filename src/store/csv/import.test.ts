@@ -13,7 +13,9 @@ const PRODUCTS = csvSample('products.csv');
 
 async function pricesOf(store) {
   const names = new Map((await store.read(loadProducts)).map(({ id, food }) => [id, food.name]));
-  return (await store.read(loadShopPrices)).map((price) => `${names.get(price.productId)} ${price.priceMinor} ${price.shop}`).sort();
+  return (await store.read(loadShopPrices))
+    .map((price) => `${names.get(price.productId)} ${price.priceMinor} ${price.shop}`)
+    .sort();
 }
 
 test('the same file again adds nothing, also once a spreadsheet has saved it', async () => {
@@ -21,7 +23,12 @@ test('the same file again adds nothing, also once a spreadsheet has saved it', a
   expect(await importCsv(store, csvSample('diary.csv'))).toMatchObject({ entries: 4 });
   expect(await importCsv(store, csvSample('diary.csv'))).toBeNull();
   expect(await importCsv(store, csvSample('diary-excel-de.csv'))).toBeNull();
-  expect((await entriesOf(store)).map(({ name }) => name)).toEqual(['Rolled oats', 'Soup, lentil', 'Döner kebab', 'Banana']);
+  expect((await entriesOf(store)).map(({ name }) => name)).toEqual([
+    'Rolled oats',
+    'Soup, lentil',
+    'Döner kebab',
+    'Banana',
+  ]);
 });
 
 test('rows are compared by their values and by how often they occur', async () => {
@@ -29,7 +36,9 @@ test('rows are compared by their values and by how often they occur', async () =
   const tea = '13,snack,Tea,1';
   expect((await importCsv(store, diary(tea, tea))).entries).toBe(2);
   expect((await importCsv(store, diary(tea, tea, tea, '14,snack,Tea,1'))).entries).toBe(2);
-  expect((await importCsv(store, diary(tea, '13,lunch,Tea,1', '13,snack,Tea,2', '13,snack,Tea,'))).entries).toBe(3);
+  expect(
+    (await importCsv(store, diary(tea, '13,lunch,Tea,1', '13,snack,Tea,2', '13,snack,Tea,'))).entries,
+  ).toBe(3);
 });
 
 test('choosing otherwise in the preview does not add the same rows twice', async () => {
@@ -50,9 +59,15 @@ test.each([0.5, 1])('an import cancelled at %d of its work leaves nothing', asyn
   const pace = async (done) => {
     if (done >= share) throw new Error('cancelled');
   };
-  await expect(importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, pace)).rejects.toThrow('cancelled');
+  await expect(importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, pace)).rejects.toThrow(
+    'cancelled',
+  );
   await expect(importCsv(store, PRODUCTS, {}, pace)).rejects.toThrow('cancelled');
-  expect([await entriesOf(store), await store.read(loadProducts), await store.read(loadImports)]).toEqual([[], [], []]);
+  expect([await entriesOf(store), await store.read(loadProducts), await store.read(loadImports)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('undo takes out one import and nothing that came before or after it', async () => {

@@ -18,7 +18,11 @@ async function loadMoneyColumns(db: Db): Promise<MoneyColumn[]> {
       c.name = 'priceMinor' AND 'food' IN (SELECT name FROM pragma_table_info(t.name)) AS pricesFoodCopy
     FROM sqlite_schema AS t, pragma_table_info(t.name) AS c
     WHERE t.type = 'table' AND c.name GLOB '*Minor'`.execute(db);
-  return rows.map((row) => ({ table: sql.id(row.tableName), column: sql.id(row.columnName), pricesFoodCopy: row.pricesFoodCopy === 1 }));
+  return rows.map((row) => ({
+    table: sql.id(row.tableName),
+    column: sql.id(row.columnName),
+    pricesFoodCopy: row.pricesFoodCopy === 1,
+  }));
 }
 
 /** Whether some stored amount has more decimals than this currency can hold. */
