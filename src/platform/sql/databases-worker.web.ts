@@ -11,11 +11,10 @@ const pool = (): Promise<SAHPoolUtil> => (opening ??= sqlite.then((loaded) => op
 
 const connections = new Map<string, Sql>();
 
-/** SQLite cannot wait for the pool to grow, so each database has room for its journal before it is used. */
+/** SQLite cannot wait for the pool to grow, so there is room for a new database and its journal beforehand. */
 async function pathOf(name: string): Promise<string> {
   const files = await pool();
-  const databases = new Set([...(await list()), name]);
-  await files.reserveMinimumCapacity(2 * databases.size);
+  await files.reserveMinimumCapacity(files.getFileCount() + 2);
   return `/${name}`;
 }
 

@@ -1,7 +1,19 @@
 import type { Databases, Sql } from '../ports';
+import { newId } from './columns';
+
+export const DIARY = 'diary.sqlite';
+
+/** A name for the database in which a restore is checked before it replaces the diary. */
+export function incomingName(): string {
+  return `incoming-${newId()}.sqlite`;
+}
+
+export function isIncoming(name: string): boolean {
+  return name.startsWith('incoming-');
+}
 
 /** How many copies of each kind are kept. */
-const KEPT = { daily: 3, upgrade: 1, restore: 1 };
+const KEPT = { daily: 3, upgrade: 1, restore: 3 };
 
 /** Made once a day, before an upgrade of the format, or before a restore. */
 export type CopyReason = keyof typeof KEPT;
@@ -44,4 +56,18 @@ export async function saveCopy(sql: Sql, databases: Databases, reason: CopyReaso
   await copyDatabase(sql, databases, name);
   for (const copy of older.slice(KEPT[reason] - 1)) await databases.remove(copy.name);
   return { name, reason, madeAt: new Date(time) };
+}
+
+/** Opens a database for one job. */
+export async function withDatabase<Result>(
+  databases: Databases,
+  name: string,
+  job: (sql: Sql) => Promise<Result>,
+): Promise<Result> {
+  const sql = await databases.open(name);
+  try {
+    return await job(sql);
+  } finally {
+    await sql.close();
+  }
 }

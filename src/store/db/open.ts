@@ -1,11 +1,11 @@
 import type { Currency } from '@/domain/money/money';
+import { finishErase } from '../erase/erase';
 import type { Clock, Device, Sql } from '../ports';
 import { ensureSettings } from '../settings/settings';
-import { listCopies, saveCopy } from './copies';
+import { DIARY, listCopies, saveCopy } from './copies';
+import { loadMark } from './marks';
 import { migrate, MIGRATIONS, versionOf, type Migration } from './migrations';
 import { createStore, type Store } from './store';
-
-export const DIARY = 'diary.sqlite';
 
 const CONNECTION_SETTINGS = [
   'PRAGMA foreign_keys = ON',
@@ -29,7 +29,21 @@ export interface OpeningOptions {
   readonly clock: Clock;
   /** For a new diary. */
   readonly currency: () => Currency;
+  /** Damage deep in the file shows only when a statement reaches it, which can be long after opening. */
+  readonly onDamaged?: (error: Error) => void;
   readonly migrations?: readonly Migration[];
+}
+
+function watchedForDamage(sql: Sql, onDamaged: OpeningOptions['onDamaged']): Sql {
+  return {
+    execute: (statement, parameters) =>
+      sql.execute(statement, parameters).catch((error: Error) => {
+        // SQLite's own words, which each driver passes on.
+        if (error.message.includes('disk image is malformed')) onDamaged?.(error);
+        throw error;
+      }),
+    close: () => sql.close(),
+  };
 }
 
 async function prepare(sql: Sql, options: OpeningOptions): Promise<Opening> {
@@ -45,9 +59,13 @@ async function prepare(sql: Sql, options: OpeningOptions): Promise<Opening> {
     if (version > 0) await saveCopy(sql, device.databases, 'upgrade', clock.now());
     await migrate(sql, migrations);
   }
-  const store = createStore(sql, clock);
-  const settings = await store.read((db) => db.selectFrom('settings').select('id').executeTakeFirst());
+  const store = createStore(watchedForDamage(sql, options.onDamaged), clock);
+  const [settings, eraseBegun] = await store.read((db) =>
+    Promise.all([db.selectFrom('settings').select('id').executeTakeFirst(), loadMark(db, 'eraseBegun')]),
+  );
   if (settings === undefined) await store.write((tx) => ensureSettings(tx, currency()));
+  // The mark stays where this fails, so the diary can open and the next start tries again.
+  if (eraseBegun !== null) await Promise.allSettled([finishErase(store, device)]);
   return { outcome: 'open', store, close: () => store.alone(() => sql.close()) };
 }
 

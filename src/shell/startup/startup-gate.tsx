@@ -1,0 +1,14 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Services } from '@/components/store/services';
+import { keepTidy } from './keep-tidy';
+import { startDiary, type Startup } from './start-diary';
+
+/** Shows its children once the diary is open, and otherwise why it is not. */
+export function StartupGate({ children }: { children: (services: Services) => ReactNode }): ReactNode {
+  const [startup, setStartup] = useState<Startup>({ state: 'opening' });
+  useEffect(() => startDiary(setStartup), []);
+  const services = startup.state === 'open' ? startup.services : null;
+  useEffect(() => (services ? keepTidy(services) : undefined), [services]);
+
+  return services && children(services);
+}

@@ -1,0 +1,71 @@
+import { between, type OnProgress } from '@/domain/work/progress';
+import { columnList, emptyTables, numberOf, statementsOn, tablesOf, type Statements } from '../db/catalog';
+import { saveCopy, type Copy } from '../db/copies';
+import type { Store } from '../db/store';
+import type { Clock, Device, Sql } from '../ports';
+import type { Incoming } from './incoming';
+import { summaryOf, type Summary } from './summary';
+
+const ATTACH = 'ATTACH ? AS incoming';
+
+/** Never fails, so that it can follow work that may have stopped before attaching. */
+async function detach(sql: Sql): Promise<void> {
+  await Promise.allSettled([sql.execute('DETACH incoming')]);
+}
+
+export interface RestorePreview {
+  readonly incoming: Incoming;
+  readonly current: Summary;
+  /** Entries of the diary that the restore would take away. */
+  readonly entriesLost: number;
+}
+
+export function previewRestore(
+  store: Store,
+  { databases }: Device,
+  incoming: Incoming,
+): Promise<RestorePreview> {
+  return store.alone(async (sql) => {
+    const current = await summaryOf(sql);
+    try {
+      await sql.execute(ATTACH, [await databases.pathOf(incoming.name)]);
+      const lost = 'SELECT count(*) FROM main.entry WHERE id NOT IN (SELECT id FROM incoming.entry)';
+      return { incoming, current, entriesLost: await numberOf(sql, lost) };
+    } finally {
+      await detach(sql);
+    }
+  });
+}
+
+async function swapRows(sql: Statements, path: string, onProgress: OnProgress): Promise<void> {
+  // Attached after the transaction has begun, so that only the diary is in it.
+  await sql.execute(ATTACH, [path]);
+  await emptyTables(sql);
+  const tables = await tablesOf(sql);
+  for (const [index, table] of tables.entries()) {
+    await onProgress(index / tables.length);
+    const columns = columnList(table);
+    await sql.execute(
+      `INSERT INTO main."${table.name}" (${columns}) SELECT ${columns} FROM incoming."${table.name}" ORDER BY rowid`,
+    );
+  }
+}
+
+/** Replaces every row in one transaction. Gives the copy of what was there, which restores like any other. */
+export async function restore(
+  { store, device, clock }: { store: Store; device: Device; clock: Clock },
+  incoming: Incoming,
+  onProgress: OnProgress,
+): Promise<Copy> {
+  const { databases } = device;
+  await incoming.addPhotos(between(0, 0.4, onProgress));
+  const path = await databases.pathOf(incoming.name);
+  // Queued together, so that no save can come between the copy and the swap.
+  const saving = store.alone((sql) => saveCopy(sql, databases, 'restore', clock.now()));
+  const swapping = store.write(async ({ db }) => {
+    await saving;
+    await swapRows(statementsOn(db), path, between(0.5, 1, onProgress));
+  });
+  const [safetyCopy] = await Promise.all([saving, swapping, store.alone(detach)]);
+  return safetyCopy;
+}
