@@ -44,7 +44,7 @@ function readSize(
   const { count = '', unit = reader.text(unitField) } = reader.amount(field, unitField) ?? {};
   if (unit === '') return { count, measure: usual ?? (count ? reader.refuse(field, 'notAUnit') : null) };
   const measure = measureOf(unit);
-  if (isStandard(measure)) return { count, measure };
+  if (isStandard(measure) && measure !== 'portion') return { count, measure };
   return { count, measure: reader.refuse(reader.text(unitField) === unit ? unitField : field, 'notAUnit') };
 }
 

@@ -1,1 +1,39 @@
-export const settings = {} as const;
+export const settings = {
+  saved: 'Saved',
+  none: 'None',
+  zero: 'Enter more than 0, or leave it blank for none.',
+  budget: {
+    title: 'Budget',
+    day: 'Daily budget',
+    week: 'Weekly budget',
+    month: 'Monthly budget',
+    note: 'For the cost of what you eat. A change holds from today on, and past days keep theirs.',
+  },
+  goals: {
+    title: 'Daily goals',
+    kcal: 'Energy goal',
+    protein: 'Protein goal',
+    carbs: 'Carbs goal',
+    fat: 'Fat goal',
+  },
+  display: 'Units and language',
+  energyUnit: 'Show energy in',
+  language: 'Language',
+  deviceLanguage: 'Same as device',
+  currency: {
+    title: 'Currency',
+    symbol: 'Currency symbol',
+    example: 'Shown as {{amount}}',
+    notASymbol: 'Use letters or a sign, with no digits.',
+    search: 'Search currencies',
+    neverConverted: 'Your amounts keep their figures. Nothing is converted.',
+    noMatch: 'No currency has that name. Try its three-letter code, such as EUR.',
+    changed: 'The currency is now {{code}}',
+    roundTitle: 'Round your amounts for {{code}}?',
+    roundText:
+      '{{code}} has fewer decimals, so saved prices and costs will be rounded: {{before}} becomes {{after}}. Nothing is converted, and the decimals do not come back if you change again.',
+    roundConfirm: 'Round and change',
+  },
+  dataNote: 'Backup, import and export',
+  links: { Data: 'Data', Widgets: 'Widgets', Privacy: 'Privacy', About: 'About' },
+} as const;

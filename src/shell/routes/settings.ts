@@ -1,3 +1,9 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const settingsRoutes: Route[] = [];
+export const settingsRoutes: Route[] = [
+  route(
+    'Settings',
+    'settings',
+    async () => (await import('@/features/settings/settings-screen')).SettingsScreen,
+  ),
+];

@@ -58,7 +58,13 @@ const anyEntry = fc
       fc.record({
         count: thousandths(1, 10_000).map(countOf),
         measure: fc.oneof(
-          fc.constantFrom(...REGIONAL_MEASURES.us, ...REGIONAL_MEASURES.metric, 'serving', 'package'),
+          fc.constantFrom(
+            ...REGIONAL_MEASURES.us,
+            ...REGIONAL_MEASURES.metric,
+            'serving',
+            'portion',
+            'package',
+          ),
           text.map((name) => `named:${name}`),
         ),
       }),
