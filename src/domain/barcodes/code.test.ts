@@ -72,12 +72,19 @@ describe('what the camera reports', () => {
       ['a', 9000],
       ['a', 9500],
     ];
-    expect(frames.filter(([gtin, at]) => agrees(gtin, at)).map(([, at]) => at)).toEqual([900, 9500]);
+    expect(frames.filter(([gtin, at]) => agrees({ gtin, atMs: at })).map(([, at]) => at)).toEqual([
+      900, 9500,
+    ]);
   });
 
   test('two sightings that are seconds apart do not agree', () => {
     const agrees = frameAgreement();
-    expect([agrees('a', 0), agrees('a', 5000)]).toEqual([false, false]);
+    expect([0, 5000].map((atMs) => agrees({ gtin: 'a', atMs }))).toEqual([false, false]);
+  });
+
+  test('a code that is still in view when the camera starts again does not count twice', () => {
+    const agrees = frameAgreement({ gtin: 'a', atMs: 0 });
+    expect([300, 900].map((atMs) => agrees({ gtin: 'a', atMs }))).toEqual([false, false]);
   });
 });
 

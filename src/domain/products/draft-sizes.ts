@@ -21,6 +21,21 @@ export function missingBridge(food: Measurable, unit: Unit): MissingBridge | nul
   return [unit, food.unit].includes('ml') && food.densityMilli === undefined ? 'needsDensity' : null;
 }
 
+export const BRIDGE_FIELDS = { needsPieceWeight: 'pieceGrams', needsDensity: 'density' } as const;
+
+/** The conversions that the package and the serving rely on, whether or not they are given yet. */
+export function neededBridges(draft: ProductDraft): ('pieceGrams' | 'density')[] {
+  const others = [draft.packMeasure, draft.servingMeasure]
+    .filter(isStandard)
+    .map(unitOf)
+    .filter((unit) => unit !== draft.unit);
+  const involves = (unit: Unit): boolean => others.length > 0 && [...others, draft.unit].includes(unit);
+  return [
+    ...(involves('pc') ? (['pieceGrams'] as const) : []),
+    ...(involves('ml') ? (['density'] as const) : []),
+  ];
+}
+
 /** What a blank serving size stands for: 100 g or ml, a smaller package whole, or one of any other measure. */
 function defaultServing(measure: Food['serving']['measure'], pack: Food['pack']): Food['serving'] {
   if (measure !== 'g' && measure !== 'ml') return quantityOf(1, measure);

@@ -29,8 +29,16 @@ async function planMend(db: Db, productId: string, mend: Mend): Promise<EntryCha
   return { before, after };
 }
 
-export async function countMendableEntries(db: Db, productId: string, mend: Mend): Promise<number> {
-  return (await planMend(db, productId, mend)).after.length;
+/** How many entries each mend would change. Those that would change none are left out. */
+export async function loadMendOffers(
+  db: Db,
+  productId: string,
+  mends: readonly Mend[],
+): Promise<{ mend: Mend; count: number }[]> {
+  const offers = await Promise.all(
+    mends.map(async (mend) => ({ mend, count: (await planMend(db, productId, mend)).after.length })),
+  );
+  return offers.filter(({ count }) => count > 0);
 }
 
 export async function mendEntries(tx: Tx, productId: string, mend: Mend): Promise<EntryChange> {

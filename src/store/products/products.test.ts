@@ -8,7 +8,7 @@ import { undoEntryChange } from '../diary/entry-commands';
 import { loadDayEntries } from '../diary/entry-queries';
 import { confirmItemPart, matchCode } from './barcode-matches';
 import { countProductUses, deleteProduct } from './delete-product';
-import { countMendableEntries, mendEntries } from './past-entries';
+import { loadMendOffers, mendEntries } from './past-entries';
 import { updateProduct } from './product-commands';
 import { loadProduct } from './product-queries';
 
@@ -19,7 +19,8 @@ beforeEach(async () => {
 
 const entries = () => store.read((db) => loadDayEntries(db, clock.today()));
 const prices = () => store.read((db) => db.selectFrom('price').select('priceMinor').orderBy('id').execute());
-const mendable = ({ id }, mend) => store.read((db) => countMendableEntries(db, id, mend));
+const mendable = async ({ id }, mend) =>
+  (await store.read((db) => loadMendOffers(db, id, [mend])))[0]?.count ?? 0;
 async function edit(product, food, details) {
   await store.write((tx) =>
     updateProduct(tx, product.id, { ...product, ...details, food: { ...product.food, ...food } }),
