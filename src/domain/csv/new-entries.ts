@@ -5,7 +5,8 @@ import type { Slot } from '../diary/meal';
 import { NUTRIENTS } from '../nutrition/nutrients';
 import { foldText } from '../text/fold';
 import type { ImportedEntry } from './entry-row';
-import { forEachPaced, stepOf, type Pace } from './pace';
+import { between, type OnProgress } from '../work/progress';
+import { forEachPaced } from './for-each-paced';
 import { remembering } from './words';
 
 /** What a comparison may overlook in rows for which it was chosen in the preview. The strictest comes first. */
@@ -23,7 +24,7 @@ const LENIENCIES = [
 export async function newEntries(
   rows: readonly ImportedEntry[],
   diary: readonly (Helping & Slot)[],
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<readonly ImportedEntry[]> {
   const nameKey = remembering((text) => foldText(text).replace(/\s+/g, ' '));
   let [unmatched, unclaimed] = [rows, diary];
@@ -42,8 +43,8 @@ export async function newEntries(
         quantity && nameKey(quantity.measure),
         nameKey(name),
       ].join('\n');
-    const share = (from: number, to: number): Pace =>
-      stepOf(pace, (pass + from) / LENIENCIES.length, (pass + to) / LENIENCIES.length);
+    const share = (from: number, to: number): OnProgress =>
+      between((pass + from) / LENIENCIES.length, (pass + to) / LENIENCIES.length, onProgress);
 
     const twins = new Map<string, (Helping & Slot)[]>();
     await forEachPaced(unclaimed, share(0, 0.5), (entry) => {

@@ -3,7 +3,8 @@ import type { Currency } from '../money/money';
 import type { Field } from './columns';
 import { readDate, type DateOrder } from './dates';
 import { decimalMarkOf, figureOf, isAmbiguous, otherMark, type DecimalMark } from './numerals';
-import { forEachPaced, type Pace } from './pace';
+import type { OnProgress } from '../work/progress';
+import { forEachPaced } from './for-each-paced';
 import type { Table } from './table';
 import { remembering } from './words';
 
@@ -40,7 +41,7 @@ function habitOf<Choice, Example>(seen: ReadonlySet<Choice>, doubt: Example | nu
 export async function surveyNotation(
   { kind, rows }: Table,
   currency: Currency,
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<Notation> {
   const [orders, marks] = [new Set<DateOrder>(), new Set<DecimalMark>()];
   const doubts: { date: DateDoubt | null; number: Doubt | null } = { date: null, number: null };
@@ -49,7 +50,7 @@ export async function surveyNotation(
   const isWhole = (field: Field): boolean =>
     (field === 'kcal' && kind === 'loseIt') || (field === 'cost' && currency.decimals === 0);
 
-  await forEachPaced(rows, pace, ({ line, cells, damage }) => {
+  await forEachPaced(rows, onProgress, ({ line, cells, damage }) => {
     if (damage) return;
     const { dayFirst, monthFirst } = dateOf(cells.date ?? '');
     if (dayFirst && monthFirst) {

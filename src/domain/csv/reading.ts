@@ -6,7 +6,8 @@ import { readEntry, type EntryRules, type ImportedEntry } from './entry-row';
 import { mealMapping, type MealChoice, type UnknownMeal } from './meal-mapping';
 import type { Notation } from './notation';
 import type { DecimalMark } from './numerals';
-import { forEachPaced, type Pace } from './pace';
+import type { OnProgress } from '../work/progress';
+import { forEachPaced } from './for-each-paced';
 import { readProduct, type ImportedProduct } from './product-row';
 import { RowReader, type Adjustment, type CellFormat, type RowProblem } from './row-reader';
 import type { Row, Table } from './table';
@@ -20,11 +21,13 @@ export interface ImportTarget {
   readonly today: DayKey;
 }
 
+type ForeignCosts = 'keep' | 'leaveOut';
+
 /** What the person chose in the preview. */
 export interface Answers {
   readonly dateOrder?: DateOrder;
   readonly decimalMark?: DecimalMark;
-  readonly foreignCosts?: 'keep' | 'leaveOut';
+  readonly foreignCosts?: ForeignCosts;
   readonly meals?: ReadonlyMap<string, MealChoice>;
 }
 
@@ -38,6 +41,8 @@ export interface Reading {
   readonly unknownMeals: readonly UnknownMeal[];
   /** The signs and codes of costs that are not in the diary's currency. */
   readonly foreignSigns: readonly string[];
+  /** What becomes of those costs. Null until that is answered. */
+  readonly foreignCosts: ForeignCosts | null;
   /** Something in the file can be read in two ways. Until that is answered, the rest is a guess. */
   readonly needsAnswer: boolean;
 }
@@ -54,7 +59,7 @@ export async function readRows(
   notation: Notation,
   answers: Answers,
   { currency, system, today }: ImportTarget,
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<Reading> {
   const dateOrder = notation.dateOrder.shown ?? answers.dateOrder ?? 'dayFirst';
   const format: CellFormat = {
@@ -84,7 +89,7 @@ export async function readRows(
   const problems: RowProblem[] = [];
   const adjusted = { nameShortened: 0, costRounded: 0, barcodeMistyped: 0 };
   const foreignSigns = new Set<string>();
-  await forEachPaced(table.rows, pace, (row) => {
+  await forEachPaced(table.rows, onProgress, (row) => {
     if (isRowOfSums(row)) return;
     const reader = new RowReader(row, format);
     const read = table.kind === 'products' ? readProduct(reader, rules.measureOf) : readEntry(reader, rules);
@@ -98,6 +103,7 @@ export async function readRows(
 
   // A sign may be no more than a spreadsheet's cell format, so it gets a notice. A currency column is meant.
   const statesOtherCurrency = foreignSigns.size > 0 && table.columns.currency !== undefined;
+  const foreignCosts = answers.foreignCosts ?? (statesOtherCurrency ? null : 'keep');
   return {
     entries,
     products,
@@ -106,10 +112,11 @@ export async function readRows(
     adjusted,
     unknownMeals: unknownMeals(),
     foreignSigns: [...foreignSigns],
+    foreignCosts,
     needsAnswer:
       (notation.dateOrder.doubt !== null && !answers.dateOrder) ||
       (notation.decimalMark.doubt !== null && !answers.decimalMark) ||
-      (statesOtherCurrency && !answers.foreignCosts),
+      foreignCosts === null,
   };
 }
 

@@ -13,7 +13,7 @@ import { bySpelling, plainWords } from './words';
 
 export type RowReason =
   | RowDamage
-  | DraftProblem['problem']
+  | Exclude<DraftProblem['problem'], 'repeatedPortion'>
   | 'negative'
   | 'notADate'
   | 'tooFarAhead'

@@ -3,7 +3,8 @@ import type { DayKey } from '../days/day';
 import { moneyField, type Currency, type Minor } from '../money/money';
 import { numberField, type NumberMarks } from '../numbers/decimal';
 import { isAmbiguous } from './numerals';
-import { forEachPaced, type Pace } from './pace';
+import type { OnProgress } from '../work/progress';
+import { forEachPaced } from './for-each-paced';
 import { guardText } from './text-cells';
 
 /** A file is written for the spreadsheets of the device's locale. */
@@ -33,7 +34,7 @@ export async function writeSheet<Item>(
   items: readonly Item[],
   columns: readonly SheetColumn<Item>[],
   format: SheetFormat,
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<Uint8Array> {
   const config: Papa.UnparseConfig = {
     // Excel splits on the system's list separator: a semicolon with decimal commas, and in Switzerland.
@@ -42,7 +43,7 @@ export async function writeSheet<Item>(
     quotes: (text: string) => /[,;\t]/.test(text),
   };
   const lines = [Papa.unparse([columns.map(([heading]) => heading)], config)];
-  await forEachPaced(items, pace, (item) => {
+  await forEachPaced(items, onProgress, (item) => {
     lines.push(Papa.unparse([columns.map(([, cellOf]) => cellText(cellOf(item), format))], config));
   });
   // Without the byte-order mark, Excel reads UTF-8 in the system's old code page.

@@ -101,10 +101,10 @@ test('lines are counted through titles, line breaks in cells and many chunks', a
 
 test('reading stops where it is cancelled', async () => {
   const shares = [];
-  const pace = async (done) => {
+  const onProgress = async (done) => {
     if (shares.push(done) === 3) throw new Error('cancelled');
   };
-  await expect(readTable(Buffer.from(`date,name\n${'2026-12-13,Tea\n'.repeat(9000)}`), pace)).rejects.toThrow(
+  await expect(readTable(Buffer.from(`date,name\n${'2026-12-13,Tea\n'.repeat(9000)}`), onProgress)).rejects.toThrow(
     'cancelled',
   );
   expect(shares.map((share) => share.toFixed(2))).toEqual(['0.06', '0.12', '0.18']);

@@ -3,7 +3,7 @@ import { accept, refuse, type Parsed } from '../numbers/parsed';
 import type { Column, Field } from './columns';
 import { readHeader, type Header, type HeaderProblem } from './header';
 import { MAX_CSV_BYTES, MAX_CSV_ROWS, MAX_PRODUCT_ROWS, MAX_ROW_LENGTH } from './limits';
-import type { Pace } from './pace';
+import type { OnProgress } from '../work/progress';
 
 /** Why a row's cells cannot be matched with the columns. */
 export type RowDamage = 'brokenQuotes' | 'tooManyCells' | 'cutOff';
@@ -52,7 +52,7 @@ function findLayout(text: string): Parsed<Layout, HeaderProblem> {
 function parseChunks(
   text: string,
   delimiter: string,
-  pace: Pace,
+  onProgress: OnProgress,
   take: (chunk: Papa.ParseResult<string[]>) => FileProblem | null,
 ): Promise<FileProblem | null> {
   return new Promise((resolve, reject) => {
@@ -67,7 +67,7 @@ function parseChunks(
         const unfinishedRow = Math.min(read, text.length) - chunk.meta.cursor;
         const problem = unfinishedRow > MAX_ROW_LENGTH ? 'rowTooLong' : take(chunk);
         if (problem) return resolve(problem);
-        pace(chunk.meta.cursor / text.length)
+        onProgress(chunk.meta.cursor / text.length)
           .then(() => parser.resume())
           .catch(reject);
       },
@@ -83,7 +83,7 @@ function lineCount(cells: readonly string[]): number {
   );
 }
 
-async function readRows(text: string, layout: Layout, pace: Pace): Promise<Parsed<Table, FileProblem>> {
+async function readRows(text: string, layout: Layout, onProgress: OnProgress): Promise<Parsed<Table, FileProblem>> {
   const { header, delimiter, headerIndex } = layout;
   const columns = Object.entries(header.columns) as [Field, Column][];
   const rows: Row[] = [];
@@ -104,7 +104,7 @@ async function readRows(text: string, layout: Layout, pace: Pace): Promise<Parse
     if (!isShifted) widthAbove = texts.length;
   }
 
-  const problem = await parseChunks(text, delimiter, pace, ({ data, errors }) => {
+  const problem = await parseChunks(text, delimiter, onProgress, ({ data, errors }) => {
     const broken = new Set(errors.map(({ row }) => row));
     data.forEach((texts, inChunk) => {
       if (index === headerIndex) widthAbove = texts.length;
@@ -129,12 +129,12 @@ function decode(bytes: Uint8Array): string | null {
 }
 
 /** Finds the header and splits the rows below it into fields. No cell is interpreted yet. */
-export async function readTable(bytes: Uint8Array, pace: Pace): Promise<Parsed<Table, FileProblem>> {
+export async function readTable(bytes: Uint8Array, onProgress: OnProgress): Promise<Parsed<Table, FileProblem>> {
   if (bytes.length > MAX_CSV_BYTES) return refuse('tooLarge');
   // Papa Parse knows one kind of line end per file, and a file edited on two systems has two.
   const text = decode(bytes)?.replace(/\r\n?/g, '\n');
   if (text === undefined) return refuse('notUtf8');
   if (!/\S/.test(text)) return refuse('empty');
   const layout = findLayout(text);
-  return layout.ok ? readRows(text, layout.value, pace) : layout;
+  return layout.ok ? readRows(text, layout.value, onProgress) : layout;
 }

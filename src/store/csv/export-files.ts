@@ -1,5 +1,5 @@
 import { dayColumns, entryColumns, productColumns } from '@/domain/csv/export-columns';
-import type { Pace } from '@/domain/csv/pace';
+import type { OnProgress } from '@/domain/work/progress';
 import { writeSheet } from '@/domain/csv/sheet';
 import type { DayRange } from '@/domain/days/day';
 import type { NumberMarks } from '@/domain/numbers/decimal';
@@ -21,15 +21,15 @@ export async function exportCsv(
   db: Db,
   kind: ExportKind,
   marks: NumberMarks,
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<Uint8Array> {
   const { currency } = await loadSettings(db);
   const format = { marks, currency };
   if (kind === 'entries')
-    return writeSheet(await loadEntries(db, EVERY_DAY), entryColumns(currency), format, pace);
+    return writeSheet(await loadEntries(db, EVERY_DAY), entryColumns(currency), format, onProgress);
   if (kind === 'days') {
     const columns = dayColumns(currency, await loadTargets(db));
-    return writeSheet(await loadDayTotals(db, EVERY_DAY), columns, format, pace);
+    return writeSheet(await loadDayTotals(db, EVERY_DAY), columns, format, onProgress);
   }
   const current = await loadCurrentPrices(db);
   const shopOfPrice = new Map((await loadShopPrices(db)).map(({ id, shop }) => [id, shop]));
@@ -40,5 +40,5 @@ export async function exportCsv(
       order: foldText(product.food.name) + product.id,
     }))
     .sort((a, b) => (a.order < b.order ? -1 : 1));
-  return writeSheet(products, productColumns(currency), format, pace);
+  return writeSheet(products, productColumns(currency), format, onProgress);
 }

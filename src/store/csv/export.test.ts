@@ -3,13 +3,12 @@ import { expect, test } from 'vitest';
 import { countOf } from '@/domain/amounts/count';
 import { REGIONAL_MEASURES } from '@/domain/amounts/measures';
 import { quantityOf } from '@/domain/amounts/quantity';
-import { UNPACED } from '@/domain/csv/pace';
 import { addDays } from '@/domain/days/day';
 import { freeHelping } from '@/domain/diary/entry';
 import { MEALS } from '@/domain/diary/meal';
 import { marksOfLocale } from '@/domain/numbers/decimal';
 import { perNutrient, UNKNOWN_NUTRIENTS } from '@/domain/nutrition/nutrients';
-import { csvSample, importCsv, readCsv } from '@test/support/csv';
+import { csvSample, importCsv, readCsv, unwatched } from '@test/support/csv';
 import { addProduct, grams, logProduct } from '@test/support/foods';
 import { seedDiary } from '@test/support/seeded-diary';
 import { testStore, USD } from '@test/support/test-store';
@@ -20,7 +19,7 @@ import { setBudget } from '../settings/targets';
 import { exportCsv } from './export-files';
 
 const exported = (store, kind, locale = 'en-US') =>
-  store.read((db) => exportCsv(db, kind, marksOfLocale(locale), UNPACED));
+  store.read((db) => exportCsv(db, kind, marksOfLocale(locale), unwatched));
 const linesOf = (bytes) => Buffer.from(bytes).toString().trimEnd().split('\r\n');
 
 const awkward = fc.constantFrom(

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { ProductChange } from '@/domain/csv/new-products';
-import { stepOf, type Pace } from '@/domain/csv/pace';
+import { between, type OnProgress } from '@/domain/work/progress';
 import type { Reading } from '@/domain/csv/reading';
 import { inBatches, newId } from '../db/columns';
 import type { ImportRow } from '../db/schema/imports';
@@ -12,10 +12,10 @@ import { countsOf, planImport } from './import-plan';
 
 const UNDOABLE_IMPORTS = 5;
 
-async function addProducts(tx: Tx, changes: readonly ProductChange[], pace: Pace): Promise<void> {
+async function addProducts(tx: Tx, changes: readonly ProductChange[], onProgress: OnProgress): Promise<void> {
   const newPrices: NewPrice[] = [];
   for (const [index, { id, details, prices }] of changes.entries()) {
-    await pace(index / changes.length);
+    await onProgress(index / changes.length);
     const productId =
       id ?? (await createProduct(tx, { ...details, food: { ...details.food, priceMinor: null } }));
     for (const price of prices) newPrices.push({ ...price, productId });
@@ -25,18 +25,18 @@ async function addProducts(tx: Tx, changes: readonly ProductChange[], pace: Pace
 
 /**
  * Adds what the diary lacks, and gives null where that is nothing. It compares inside the transaction, so
- * two imports of one file can never both add it. A pace that rejects rolls everything back.
+ * two imports of one file can never both add it. Cancelling rolls everything back.
  */
 export async function importReading(
   tx: Tx,
   fileName: string,
   reading: Reading,
-  pace: Pace,
+  onProgress: OnProgress,
 ): Promise<ImportRow | null> {
-  const plan = await planImport(tx.db, reading, stepOf(pace, 0, 0.2));
+  const plan = await planImport(tx.db, reading, between(0, 0.2, onProgress));
   if (plan.entries.length === 0 && plan.products.length === 0) return null;
   const id = newId();
-  const saving = stepOf(pace, 0.2, 1);
+  const saving = between(0.2, 1, onProgress);
   const batches = inBatches(plan.entries);
   for (const [index, batch] of batches.entries()) {
     await saving(index / batches.length);
@@ -51,7 +51,7 @@ export async function importReading(
   await tx.db.insertInto('csvImport').values(record).execute();
   const recent = tx.db.selectFrom('csvImport').select('id').orderBy('id', 'desc').limit(UNDOABLE_IMPORTS);
   await tx.db.deleteFrom('csvImport').where('id', 'not in', recent).execute();
-  await pace(1);
+  await onProgress(1);
   return record;
 }
 

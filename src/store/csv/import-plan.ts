@@ -1,7 +1,7 @@
 import type { ImportedEntry } from '@/domain/csv/entry-row';
 import { newEntries } from '@/domain/csv/new-entries';
 import { productChanges, type ProductChange } from '@/domain/csv/new-products';
-import type { Pace } from '@/domain/csv/pace';
+import type { OnProgress } from '@/domain/work/progress';
 import { daysCovered, type Reading } from '@/domain/csv/reading';
 import type { Db } from '../db/store';
 import { loadEntries } from '../diary/entry-queries';
@@ -14,10 +14,10 @@ export interface ImportPlan {
   readonly products: readonly ProductChange[];
 }
 
-export async function planImport(db: Db, { entries, products }: Reading, pace: Pace): Promise<ImportPlan> {
+export async function planImport(db: Db, { entries, products }: Reading, onProgress: OnProgress): Promise<ImportPlan> {
   const days = daysCovered(entries);
   return {
-    entries: days ? await newEntries(entries, await loadEntries(db, days), pace) : [],
+    entries: days ? await newEntries(entries, await loadEntries(db, days), onProgress) : [],
     products:
       products.length > 0 ? productChanges(products, await loadProducts(db), await loadShopPrices(db)) : [],
   };

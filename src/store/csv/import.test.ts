@@ -56,13 +56,13 @@ test('two imports of one file at once add it once', async () => {
 
 test.each([0.5, 1])('an import cancelled at %d of its work leaves nothing', async (share) => {
   const { store } = await testStore();
-  const pace = async (done) => {
+  const onProgress = async (done) => {
     if (done >= share) throw new Error('cancelled');
   };
-  await expect(importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, pace)).rejects.toThrow(
+  await expect(importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, onProgress)).rejects.toThrow(
     'cancelled',
   );
-  await expect(importCsv(store, PRODUCTS, {}, pace)).rejects.toThrow('cancelled');
+  await expect(importCsv(store, PRODUCTS, {}, onProgress)).rejects.toThrow('cancelled');
   expect([await entriesOf(store), await store.read(loadProducts), await store.read(loadImports)]).toEqual([
     [],
     [],
