@@ -27,7 +27,9 @@ export function CsvExport(): ReactNode {
   async function share(kind: ExportKind): Promise<void> {
     setFailed(false);
     try {
-      const bytes = await work.run((onProgress) => store.read((db) => exportCsv(db, kind, marks, onProgress)));
+      const bytes = await work.run((onProgress) =>
+        store.read((db) => exportCsv(db, kind, marks, onProgress)),
+      );
       if (bytes) await shareFile({ name: `${FILE_NAMES[kind]}-${today}.csv`, bytes, mimeType: 'text/csv' });
     } catch {
       setFailed(true);
@@ -38,7 +40,12 @@ export function CsvExport(): ReactNode {
     <Card title={t('csv.export.title')}>
       <Text tone="quiet">{t('csv.export.text')}</Text>
       <Notice tone="danger" text={hasFailed ? t('csv.export.failed') : null} />
-      <Button kind="tonal" icon={FileSpreadsheet} label={t('csv.export.entries')} onPress={() => share('entries')} />
+      <Button
+        kind="tonal"
+        icon={FileSpreadsheet}
+        label={t('csv.export.entries')}
+        onPress={() => share('entries')}
+      />
       {work.done ? (
         <WorkProgress label={t('csv.export.working')} done={work.done} onCancel={work.cancel} />
       ) : (

@@ -18,7 +18,10 @@ interface Props {
 const MEAL_NAMES_SHOWN = 12;
 const SIGNS_SHOWN = 3;
 
-function Question<Value extends string>({ note, ...choices }: ComponentProps<typeof Choices<Value>> & { note?: string }): ReactNode {
+function Question<Value extends string>({
+  note,
+  ...choices
+}: ComponentProps<typeof Choices<Value>> & { note?: string }): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="strong">{choices.label}</Text>

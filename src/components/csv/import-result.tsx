@@ -25,7 +25,12 @@ export function mainCountOf(record: ImportRow): 'entries' | 'products' | 'prices
   return record.entries > 0 ? 'entries' : record.products > 0 ? 'products' : 'prices';
 }
 
-export function ImportResult({ record, unreadRows, lastDay, onClose }: Imported & { onClose: () => void }): ReactNode {
+export function ImportResult({
+  record,
+  unreadRows,
+  lastDay,
+  onClose,
+}: Imported & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const { error, undo } = useUndoImport(onClose);
@@ -35,7 +40,9 @@ export function ImportResult({ record, unreadRows, lastDay, onClose }: Imported 
         <Icon shape={CircleCheck} tone="accent" size={22} />
         <Column grow gap="xs" testID="import-result" role="alert">
           <Text variant="heading">
-            {record ? t(`csv.result.${mainCountOf(record)}`, { count: record[mainCountOf(record)] }) : t('csv.result.nothing')}
+            {record
+              ? t(`csv.result.${mainCountOf(record)}`, { count: record[mainCountOf(record)] })
+              : t('csv.result.nothing')}
           </Text>
           {unreadRows > 0 && <Text tone="quiet">{t('csv.result.skipped', { count: unreadRows })}</Text>}
         </Column>

@@ -30,7 +30,12 @@ const LIMITS = {
 };
 
 /** Closing it cancels whatever is running. */
-export function ImportSheet({ bytes, name, onClose, onImported }: CsvFileProps & { onImported: (result: Imported) => void }): ReactNode {
+export function ImportSheet({
+  bytes,
+  name,
+  onClose,
+  onImported,
+}: CsvFileProps & { onImported: (result: Imported) => void }): ReactNode {
   const { t } = useTranslation();
   const { store } = useServices();
   const [reading, saving] = [useLongWork(), useLongWork()];

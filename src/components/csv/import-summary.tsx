@@ -26,7 +26,11 @@ function EntryTotals({ entries }: Pick<Reading, 'entries'>): ReactNode {
       <Column gap="none">
         <Text variant="hero">{priced > 0 ? format.money(costMinor) : count}</Text>
         <Text>{dotted(priced > 0 && count, format.dayRange(days))}</Text>
-        {unpriced > 0 && <Text variant="note">{priced > 0 ? t('common.unpriced', { count: unpriced }) : t('csv.noCosts')}</Text>}
+        {unpriced > 0 && (
+          <Text variant="note">
+            {priced > 0 ? t('common.unpriced', { count: unpriced }) : t('csv.noCosts')}
+          </Text>
+        )}
       </Column>
       <Row wrap spread gap="lg">
         {NUTRIENTS.map((nutrient) => (
@@ -59,7 +63,9 @@ export const ImportSummary = memo(function ImportSummary({ preview }: { preview:
   const notes = (Object.keys(counts) as (keyof typeof counts)[]).filter((note) => counts[note] > 0);
   // Other apps export dozens of nutrients that nobody expects here, but a person's own column may be a surprise.
   const namesUnused = (kind === 'diary' || kind === 'products') && unused.length > 0;
-  const columns = [...unused.slice(0, COLUMNS_NAMED), ...(unused.length > COLUMNS_NAMED ? ['…'] : [])].join(', ');
+  const columns = [...unused.slice(0, COLUMNS_NAMED), ...(unused.length > COLUMNS_NAMED ? ['…'] : [])].join(
+    ', ',
+  );
   return (
     <>
       <EntryTotals entries={entries} />

@@ -36,7 +36,12 @@ export function RecentImports(): ReactNode {
             format.nearDay(localDayOf(new Date(record.importedAt)), today),
           )}
           action={
-            <Button kind="plain" label={t('common.undo')} aria-label={t('csv.undo.label', { name: record.fileName })} onPress={() => setAsked(record)} />
+            <Button
+              kind="plain"
+              label={t('common.undo')}
+              aria-label={t('csv.undo.label', { name: record.fileName })}
+              onPress={() => setAsked(record)}
+            />
           }
         />
       ))}

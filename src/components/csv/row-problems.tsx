@@ -37,7 +37,12 @@ export function RowProblems({ problems }: { problems: readonly RowProblem[] }): 
       )}
       {showsAll && (
         <Sheet tall title={title} onClose={() => setShowsAll(false)}>
-          <LongList bare items={problems} keyOf={({ line }) => String(line)} renderItem={(problem) => <ListRow title={textOf(problem)} />} />
+          <LongList
+            bare
+            items={problems}
+            keyOf={({ line }) => String(line)}
+            renderItem={(problem) => <ListRow title={textOf(problem)} />}
+          />
         </Sheet>
       )}
     </Notice>

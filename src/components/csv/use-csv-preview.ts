@@ -33,7 +33,12 @@ export function useCsvPreview(bytes: Uint8Array, { run }: LongWork): CsvPreview 
   const target = { currency: settings.currency, system: measureSystem, today: useToday() };
   const [outcome, setOutcome] = useState<CsvPreview['outcome']>(null);
 
-  async function previewOf(table: Table, notation: Notation, answers: Answers, onProgress: OnProgress): Promise<Preview> {
+  async function previewOf(
+    table: Table,
+    notation: Notation,
+    answers: Answers,
+    onProgress: OnProgress,
+  ): Promise<Preview> {
     const reading = await readRows(table, notation, answers, target, between(0, 0.7, onProgress));
     const plan = await store.read((db) => planImport(db, reading, between(0.7, 1, onProgress)));
     return { table, notation, answers, reading, fresh: countsOf(plan) };

@@ -94,7 +94,8 @@ export function readProduct(reader: RowReader, measureOf: MeasureOf): ImportedPr
     currency: reader.format.currency,
   });
   for (const [field, noted] of Object.entries(problems)) {
-    if (noted && noted.problem !== 'repeatedPortion') reader.refuse(field === 'price' ? 'cost' : (field as Field), noted.problem);
+    if (noted && noted.problem !== 'repeatedPortion')
+      reader.refuse(field === 'price' ? 'cost' : (field as Field), noted.problem);
   }
   const shop = parseName(reader.text('shop'));
   if (!shop.ok && shop.problem === 'tooLong') reader.refuse('shop', 'tooLong');

@@ -104,8 +104,8 @@ test('reading stops where it is cancelled', async () => {
   const onProgress = async (done) => {
     if (shares.push(done) === 3) throw new Error('cancelled');
   };
-  await expect(readTable(Buffer.from(`date,name\n${'2026-12-13,Tea\n'.repeat(9000)}`), onProgress)).rejects.toThrow(
-    'cancelled',
-  );
+  await expect(
+    readTable(Buffer.from(`date,name\n${'2026-12-13,Tea\n'.repeat(9000)}`), onProgress),
+  ).rejects.toThrow('cancelled');
   expect(shares.map((share) => share.toFixed(2))).toEqual(['0.06', '0.12', '0.18']);
 });

@@ -83,7 +83,11 @@ function lineCount(cells: readonly string[]): number {
   );
 }
 
-async function readRows(text: string, layout: Layout, onProgress: OnProgress): Promise<Parsed<Table, FileProblem>> {
+async function readRows(
+  text: string,
+  layout: Layout,
+  onProgress: OnProgress,
+): Promise<Parsed<Table, FileProblem>> {
   const { header, delimiter, headerIndex } = layout;
   const columns = Object.entries(header.columns) as [Field, Column][];
   const rows: Row[] = [];
@@ -129,7 +133,10 @@ function decode(bytes: Uint8Array): string | null {
 }
 
 /** Finds the header and splits the rows below it into fields. No cell is interpreted yet. */
-export async function readTable(bytes: Uint8Array, onProgress: OnProgress): Promise<Parsed<Table, FileProblem>> {
+export async function readTable(
+  bytes: Uint8Array,
+  onProgress: OnProgress,
+): Promise<Parsed<Table, FileProblem>> {
   if (bytes.length > MAX_CSV_BYTES) return refuse('tooLarge');
   // Papa Parse knows one kind of line end per file, and a file edited on two systems has two.
   const text = decode(bytes)?.replace(/\r\n?/g, '\n');

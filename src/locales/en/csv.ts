@@ -46,7 +46,8 @@ export const csv = {
   notes: {
     knownEntries_one: '{{count, number}} entry is in your diary already, and is not added again.',
     knownEntries_other: '{{count, number}} entries are in your diary already, and are not added again.',
-    knownProducts_one: '{{count, number}} row is of a product you have. It keeps its details, and gains only a new price.',
+    knownProducts_one:
+      '{{count, number}} row is of a product you have. It keeps its details, and gains only a new price.',
     knownProducts_other:
       '{{count, number}} rows are of products you have. They keep their details, and gain only new prices.',
     planned_one: '{{count, number}} entry is planned, and counts once you mark it as eaten.',
@@ -63,8 +64,8 @@ export const csv = {
   },
   ask: {
     first: 'Answer this to see the preview.',
-    date: 'Which day is {{text}}, on line {{line}}?',
-    number: 'Which number is {{text}}, on line {{line}}?',
+    date: 'Which day is {{text}}, on line {{line, number}}?',
+    number: 'Which number is {{text}}, on line {{line, number}}?',
     thousands: '{{number}} (thousands)',
     decimals: 'About {{number}} (decimals)',
     currency: 'This file has amounts in {{signs}}, and your diary is in {{code}}.',
@@ -85,7 +86,7 @@ export const csv = {
     title_one: '{{count, number}} row cannot be read, and is left out',
     title_other: '{{count, number}} rows cannot be read, and are left out',
     showAll: 'Show them all',
-    line: 'Line {{line}}: {{reason}}',
+    line: 'Line {{line, number}}: {{reason}}',
     brokenQuotes: 'A quotation mark is out of place, so this row runs into the lines after it.',
     tooManyCells: 'It has more cells than there are headings. Put text with a comma in quotation marks.',
     cutOff: 'The file ends in the middle of this row. It may have been cut off.',
@@ -101,7 +102,8 @@ export const csv = {
     notYesOrNo: '“{{value}}” under “{{column}}” is neither yes nor no.',
     notAUnit: '“{{value}}” under “{{column}}” needs a unit such as g, ml or pc.',
     notABarcode: '“{{value}}” is not a barcode of 8 to 14 digits.',
-    barcodeRounded: 'A spreadsheet has rounded the barcode to {{value}}. Format that column as text and enter it again.',
+    barcodeRounded:
+      'A spreadsheet has rounded the barcode to {{value}}. Format that column as text and enter it again.',
     needsPieceWeight: 'It mixes pieces with weight or volume, which needs a column “grams per piece”.',
     needsDensity: 'It mixes volume with weight or pieces, which needs a column “grams per ml”.',
   },

@@ -14,7 +14,11 @@ export interface ImportPlan {
   readonly products: readonly ProductChange[];
 }
 
-export async function planImport(db: Db, { entries, products }: Reading, onProgress: OnProgress): Promise<ImportPlan> {
+export async function planImport(
+  db: Db,
+  { entries, products }: Reading,
+  onProgress: OnProgress,
+): Promise<ImportPlan> {
   const days = daysCovered(entries);
   return {
     entries: days ? await newEntries(entries, await loadEntries(db, days), onProgress) : [],

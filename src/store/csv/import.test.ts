@@ -59,9 +59,9 @@ test.each([0.5, 1])('an import cancelled at %d of its work leaves nothing', asyn
   const onProgress = async (done) => {
     if (done >= share) throw new Error('cancelled');
   };
-  await expect(importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, onProgress)).rejects.toThrow(
-    'cancelled',
-  );
+  await expect(
+    importCsv(store, diary(...Array(1500).fill('13,snack,Tea,1')), {}, onProgress),
+  ).rejects.toThrow('cancelled');
   await expect(importCsv(store, PRODUCTS, {}, onProgress)).rejects.toThrow('cancelled');
   expect([await entriesOf(store), await store.read(loadProducts), await store.read(loadImports)]).toEqual([
     [],
