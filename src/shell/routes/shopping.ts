@@ -1,3 +1,9 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const shoppingRoutes: Route[] = [];
+export const shoppingRoutes: Route[] = [
+  route(
+    'Prices',
+    'products/:id/prices',
+    async () => (await import('@/features/prices/prices-screen')).PricesScreen,
+  ),
+];

@@ -1,0 +1,135 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Product } from '@/domain/food/product';
+import type { Price } from '@/domain/prices/price';
+import { priceDraft, problemOf, readPriceDraft } from '@/domain/prices/price-draft';
+import { parseShopName } from '@/domain/shopping/shop-name';
+import { recordPrices } from '@/store/prices/price-commands';
+import { correctPrice, deletePrice, restorePrice } from '@/store/prices/price-corrections';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { packPriceText } from '../format/food-text';
+import { dotted } from '../format/formatter';
+import { useFormat } from '../format/use-format';
+import { MendOffers } from '../products/mend-offers';
+import { useToday } from '../store/use-today';
+import { useSave, useUndoToast } from '../store/use-write';
+import { PriceFields } from './price-fields';
+import { ShopChoice } from './shop-choice';
+
+interface Props {
+  readonly product: Product;
+  /** A price to correct or delete. Without it, a new one is added. */
+  readonly price?: Price;
+  readonly onClose: () => void;
+}
+
+/** Typing a price and pressing Enter is all it takes. The rest is optional. */
+export function PriceSheet({ product, price: recorded, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { save, error } = useSave();
+  const undoToast = useUndoToast();
+  const { food } = product;
+  const [draft, setDraft] = useState(() =>
+    priceDraft(recorded ?? { ...food, isOffer: false }, food.unit, format),
+  );
+  const [day] = useState(recorded?.day ?? today);
+  const [shopName, setShopName] = useState(recorded?.shop ?? '');
+  const [onlySeen, setOnlySeen] = useState(recorded?.kind === 'seen');
+  const [tried, setTried] = useState(false);
+  const [mending, setMending] = useState(false);
+  const { price, pack } = readPriceDraft(draft, format);
+  const onTrip = Boolean(recorded?.tripId);
+
+  function submit(): void {
+    setTried(true);
+    const shop = parseShopName(shopName);
+    if (!price.ok || !pack.ok || !shop.ok) return;
+    const kind = onlySeen ? 'seen' : 'typed';
+    const typed = {
+      priceMinor: price.value,
+      pack: pack.value,
+      isOffer: draft.isOffer,
+      shop: shop.value,
+      day,
+      kind,
+    } as const;
+    save(
+      async (tx) =>
+        recorded
+          ? correctPrice(tx, { ...typed, id: recorded.id }).then(() => [])
+          : recordPrices(tx, [{ ...typed, productId: product.id }]),
+      ([addedId]) => {
+        if (food.priceMinor === null && !onlySeen) setMending(true);
+        else onClose();
+        undoToast(t('shopping.price.saved', { price: format.money(price.value) }), async (tx) => {
+          if (recorded) await correctPrice(tx, recorded);
+          else if (addedId) await deletePrice(tx, addedId);
+        });
+      },
+    );
+  }
+
+  function remove(id: string): void {
+    save(
+      (tx) => deletePrice(tx, id),
+      (row) => {
+        onClose();
+        if (row) undoToast(t('shopping.price.deleted'), (tx) => restorePrice(tx, row));
+      },
+    );
+  }
+
+  const now = packPriceText(food, format, t);
+  const subtitle = recorded
+    ? dotted(format.day(recorded.day, 'date'), recorded.shop)
+    : now && t('shopping.price.now', { price: now });
+  const note = onTrip
+    ? t('shopping.price.paidOnTrip')
+    : onlySeen
+      ? t('shopping.price.seenNote')
+      : draft.isOffer && t('shopping.price.typedOfferNote');
+  const footer = (
+    <>
+      <Notice tone="danger" text={error} />
+      <Row>
+        {recorded && <Button kind="danger" label={t('common.delete')} onPress={() => remove(recorded.id)} />}
+        <Button grow label={t('common.save')} onPress={submit} />
+      </Row>
+    </>
+  );
+  return (
+    <Sheet title={food.name} subtitle={subtitle ?? undefined} onClose={onClose} footer={footer}>
+      <PriceFields
+        autoFocus
+        product={product}
+        draft={draft}
+        onChange={setDraft}
+        problems={{ price: tried ? problemOf(price) : null, pack: tried ? problemOf(pack) : null }}
+        onSubmit={submit}
+      >
+        {!onTrip && (
+          <>
+            <Chip
+              role="checkbox"
+              icon={Eye}
+              label={t('shopping.price.seen')}
+              selected={onlySeen}
+              onPress={() => setOnlySeen(!onlySeen)}
+            />
+          </>
+        )}
+      </PriceFields>
+      {note && <Text variant="note">{note}</Text>}
+      {!onTrip && <ShopChoice value={shopName} onChange={setShopName} onSubmit={submit} />}
+      {mending && <MendOffers productId={product.id} mends={['price']} onDone={onClose} />}
+    </Sheet>
+  );
+}
