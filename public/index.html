@@ -6,15 +6,14 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta
-      http-equiv="Content-Security-Policy"
-      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; connect-src 'self' blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
-    />
+    <!-- The build puts the content security policy here. The development server could not run under it. -->
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F5F4EE" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#101412" media="(prefers-color-scheme: dark)" />
     <title>Food Cost Tracker</title>
     <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

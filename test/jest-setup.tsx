@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { cleanup, configure } from '@testing-library/react-native';
+import { resetAppGroup } from './support/expo-widgets-module';
 import { installFreshDevice, uninstallDevice } from './support/node-device';
 
 // Only the device is stood in for. Everything above it is the app's own code, on real SQLite.
@@ -17,6 +18,7 @@ jest.mock('@legendapp/list/react-native', () => ({
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
+  resetAppGroup();
   await installFreshDevice();
 });
 

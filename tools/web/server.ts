@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type Server, type ServerResponse } from 'node:http';
 import sirv from 'sirv';
+import { NAMED_BY_CONTENT, SECURITY_POLICY } from './hosting';
 
 const HOST = '127.0.0.1';
 /** A browser keeps the diary under the address, so another port would show an empty one. */
 const DEFAULT_PORT = 8347;
-/** Metro puts a hash of the content into the name of each script and asset. */
-const NAMED_BY_CONTENT = /^\/(_expo|assets)\//;
 
 export const addressOf = (port: number): string => `http://${HOST}:${port}`;
 
@@ -23,8 +22,8 @@ function setHeaders(response: ServerResponse, path: string): void {
     NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
   );
   response.setHeader('X-Content-Type-Options', 'nosniff');
-  // The rest of the policy is in index.html, where this one directive is not allowed.
-  response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+  // Workers take their policy from this header and not from the page.
+  response.setHeader('Content-Security-Policy', `${SECURITY_POLICY}; frame-ancestors 'none'`);
 }
 
 /** Serves a web build to this computer alone. */

@@ -3,10 +3,13 @@ import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { DIST, filesUnder, ROOT, runExpo } from './project';
+import { SECURITY_POLICY } from './hosting';
+import { writeServiceWorker } from './write-service-worker';
 
 const INPUTS = [
   'index.ts',
   'src',
+  'widgets',
   'public',
   'generated',
   'tools/web',
@@ -28,6 +31,12 @@ function inputsFingerprint(): string {
   return hash.digest('hex');
 }
 
+function addSecurityPolicy(): void {
+  const page = join(DIST, 'index.html');
+  const policy = `<meta http-equiv="Content-Security-Policy" content="${SECURITY_POLICY}" />`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(/<!-- The build puts.*?-->/, policy));
+}
+
 function writeCompressedCopies(): void {
   for (const file of filesUnder(DIST)) {
     if (/\.(js|css|wasm)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
@@ -41,6 +50,8 @@ export function isBuildCurrent(): boolean {
 export function buildWeb(): void {
   const fingerprint = inputsFingerprint();
   runExpo('export', '--platform', 'web', '--output-dir', DIST);
+  addSecurityPolicy();
+  writeServiceWorker(DIST);
   writeCompressedCopies();
   writeFileSync(STAMP, fingerprint);
 }

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWidgetPublishing } from '@/components/widgets/use-widget-publishing';
+import { keepAppOffline } from '@/platform/offline';
+import { useToast } from '@/ui/toast';
+
+/** Long enough for the first screen to have the network and the processor to itself. */
+const OFFLINE_DELAY_MS = 2000;
+
+/** What goes on beside the screens while the diary is open. */
+export function BackgroundWork(): null {
+  const { t } = useTranslation();
+  const toast = useToast();
+  useWidgetPublishing();
+  const offerUpdate = useEffectEvent((restart: () => void) =>
+    toast({ text: t('phone.update.ready'), action: { label: t('phone.update.restart'), onPress: restart } }),
+  );
+  useEffect(() => {
+    // With no network or no room it fails, and the next start tries again.
+    const timer = setTimeout(() => keepAppOffline(offerUpdate).catch(() => {}), OFFLINE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return null;
+}
