@@ -1,3 +1,5 @@
+import { openList } from '@/platform/reference';
+import { BundledLookup } from '@/store/reference/bundled-lookup';
 import type { ProductLookup } from '@/store/reference/product-lookup';
 
-export const productLookup: ProductLookup = { find: async () => null };
+export const productLookup: ProductLookup = new BundledLookup(openList);

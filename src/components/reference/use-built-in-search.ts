@@ -1,13 +1,65 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { BuiltInRef, FoodChoice } from '@/domain/food/food';
+import type { EverydayFood } from '@/domain/reference/everyday-food';
+import { openList } from '@/platform/reference';
+import { searchBranded } from '@/store/reference/branded-search';
+import { loadEverydayFoods, type Audience } from '@/store/reference/everyday-foods';
+import { searchGeneric } from '@/store/reference/generic-search';
+import { usePreferences } from '../format/use-format';
+
+type Rows = readonly FoodChoice<BuiltInRef>[];
 
 export interface BuiltInMatches {
-  readonly generic: readonly FoodChoice<BuiltInRef>[];
-  readonly branded: readonly FoodChoice<BuiltInRef>[];
+  readonly generic: Rows;
+  readonly branded: Rows;
+  /** Some rows are still those of an earlier text. */
   readonly loading: boolean;
 }
 
-const NOTHING: BuiltInMatches = { generic: [], branded: [], loading: false };
+const NO_ROWS: Rows = [];
 
-export function useBuiltInSearch(_text: string): BuiltInMatches {
-  return NOTHING;
+let everyday: { key: string; foods: Promise<EverydayFood[]> } | undefined;
+
+function everydayFoodsFor(audience: Audience): Promise<EverydayFood[]> {
+  const key = `${audience.language} ${audience.system}`;
+  if (everyday?.key !== key) {
+    everyday = { key, foods: loadEverydayFoods(openList, audience) };
+    everyday.foods.catch(() => (everyday = undefined));
+  }
+  return everyday.foods;
+}
+
+const searchAllBranded = (query: string): Promise<Rows> => searchBranded(openList, query);
+
+/** One search runs at a time, and texts that were typed over meanwhile are skipped. A failure finds nothing. */
+function useLatestRows(search: (query: string) => Promise<Rows>, query: string): [Rows, boolean] {
+  const [answer, setAnswer] = useState({ query: '', rows: NO_ROWS });
+  const queue = useRef<Promise<void>>(Promise.resolve());
+  useEffect(() => {
+    let isLatest = true;
+    queue.current = queue.current.then(async () => {
+      if (!isLatest) return;
+      const rows = await search(query).catch(() => NO_ROWS);
+      if (isLatest) setAnswer((last) => (query === '' && last.query === '' ? last : { query, rows }));
+    });
+    return () => {
+      isLatest = false;
+    };
+  }, [search, query]);
+  return query === '' ? [NO_ROWS, false] : [answer.rows, answer.query !== query];
+}
+
+/** The built-in foods that match. Generic foods do not wait for the far larger list of products. */
+export function useBuiltInSearch(text: string): BuiltInMatches {
+  const { language, measureSystem: system } = usePreferences();
+  // It runs for a blank text too, which has the everyday foods ready before the first letter.
+  const searchAllGeneric = useMemo(
+    () => async (query: string) =>
+      searchGeneric(openList, await everydayFoodsFor({ language, system }), query),
+    [language, system],
+  );
+  const [generic, genericLoading] = useLatestRows(searchAllGeneric, text.trim());
+  const [branded, brandedLoading] = useLatestRows(searchAllBranded, text.trim());
+  const loading = genericLoading || brandedLoading;
+  return useMemo(() => ({ generic, branded, loading }), [generic, branded, loading]);
 }

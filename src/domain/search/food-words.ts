@@ -10,9 +10,18 @@ const SAME_FOOD = listed(`
   veg/veggie/vegetable soy/soya sweets/candy light/lite filo/phyllo
 `).map((group) => group.split('/'));
 
-const SYNONYMS = new Map(
-  SAME_FOOD.flatMap((group) => group.map((word) => [word, group.filter((other) => other !== word)])),
-);
+// These go one way: grilled chicken is cooked, but cooked chicken need not be grilled.
+const BROADER = listed(`
+  grilled/cooked baked/cooked roast/roasted/cooked roasted/cooked fried/cooked boiled/cooked steamed/cooked
+  sauteed/cooked broiled/cooked cooked/boiled/roasted/baked uncooked/raw/dry dried/dry dry/dried
+`).map((group) => group.split('/'));
+
+const SYNONYMS = new Map([
+  ...SAME_FOOD.flatMap((group) =>
+    group.map((word) => [word, group.filter((other) => other !== word)] as const),
+  ),
+  ...BROADER.map(([word = '', ...others]) => [word, others] as const),
+]);
 
 export function synonymsOf(word: string): readonly string[] {
   return SYNONYMS.get(word) ?? [];
@@ -28,11 +37,18 @@ export const NEVER_TYPOS: ReadonlySet<string> = new Set(
   `),
 );
 
-/** A name need not have these: "a glass of fresh milk" is milk. */
+/** A name need not have these: "a glass of milk" is milk. */
 export const FILLERS: ReadonlySet<string> = new Set(
   listed(`
-    a an and the of with in on my some fresh organic homemade plain regular large medium small big
-    slice slices piece pieces glass bowl cup mug can tin bottle handful
+    a an and the of with in on my some slice slices piece pieces glass bowl cup mug can tin bottle handful
     und mit ein eine de du des d l la le au aux et un une con y el del al
+  `),
+);
+
+/** Nor these, but a name that has one comes first: "frozen mango" is mango, and "frozen yogurt" is itself. */
+export const DETAILS: ReadonlySet<string> = new Set(
+  listed(`
+    fresh frozen raw ripe organic homemade plain regular large medium small big
+    sliced chopped diced grated shredded peeled boneless skinless salted unsalted unsweetened
   `),
 );

@@ -1,20 +1,20 @@
-import { FILLERS, NEVER_TYPOS, synonymsOf } from './food-words';
-import { isOneSlipApart, MIN_TYPO_LENGTH } from './typos';
+import { DETAILS, FILLERS, NEVER_TYPOS, synonymsOf } from './food-words';
+import { isOneSlipApart } from './typos';
 import { otherNumbersOf, wordsOf } from './words';
 
 // No name is longer, so more could only slow the search down.
 const MAX_QUERY_LENGTH = 120;
 const MAX_TERMS = 12;
 
-/** How well a word fits a term, from 0 to 1. Anything below `prefix` is a guess. */
+/** How well a word fits a term, from 0 to 1. Anything below `inside` supposes a typo. */
 export const FIT = {
   same: 1,
   number: 0.98,
-  synonym: 0.92,
+  synonym: 0.9,
   prefix: 0.6,
-  slip: 0.5,
-  inside: 0.4,
-  slipInPrefix: 0.3,
+  inside: 0.5,
+  slip: 0.45,
+  slipInPrefix: 0.25,
 };
 
 /** One typed word. */
@@ -22,11 +22,11 @@ export interface Term {
   readonly word: string;
   /** The whole words that mean the same, with how well each fits. */
   readonly forms: ReadonlyMap<string, number>;
-  readonly isOptional: boolean;
+  readonly role: 'required' | 'detail' | 'filler';
   readonly mayBeMistyped: boolean;
 }
 
-function termOf(word: string, isOptional: boolean): Term {
+function termOf(word: string, role: Term['role'], minTypoLength: number): Term {
   const numbers = otherNumbersOf(word);
   const synonyms = [word, ...numbers]
     .flatMap(synonymsOf)
@@ -37,28 +37,35 @@ function termOf(word: string, isOptional: boolean): Term {
     [word, FIT.same],
   ]);
   const mayBeMistyped =
-    word.length >= MIN_TYPO_LENGTH &&
-    !isOptional &&
+    word.length >= minTypoLength &&
+    role === 'required' &&
     !/\d/.test(word) &&
     ![word, ...numbers].some((form) => NEVER_TYPOS.has(form));
-  return { word, forms, isOptional, mayBeMistyped };
+  return { word, forms, role, mayBeMistyped };
 }
 
-export function termsOf(query: string): Term[] {
+function roleOf(word: string): Term['role'] {
+  return FILLERS.has(word) ? 'filler' : DETAILS.has(word) ? 'detail' : 'required';
+}
+
+/** Words shorter than `minTypoLength` are taken as typed, since they have too many neighbours. */
+export function termsOf(query: string, minTypoLength: number): Term[] {
   const words = [...new Set(wordsOf(query.slice(0, MAX_QUERY_LENGTH)))].slice(0, MAX_TERMS);
-  const onlyFillers = words.every((word) => FILLERS.has(word));
-  return words.map((word) => termOf(word, !onlyFillers && FILLERS.has(word)));
+  const noneRequired = words.every((word) => roleOf(word) !== 'required');
+  return words.map((word) => termOf(word, noneRequired ? 'required' : roleOf(word), minTypoLength));
 }
 
 export function fitOf({ word: typed, forms, mayBeMistyped }: Term, word: string): number {
   const asForm = forms.get(word);
   if (asForm !== undefined) return asForm;
-  if (word.startsWith(typed)) return FIT.prefix + (0.2 * typed.length) / word.length;
-  if (mayBeMistyped && (isOneSlipApart(typed, word) || isOneSlipApart(`${typed}s`, word))) return FIT.slip;
+  if (word.startsWith(typed)) return FIT.prefix + (0.1 * typed.length) / word.length;
   // German joins its words, and Chinese and Japanese have no spaces at all.
-  if ((typed.length >= 4 || typed > '\u3040') && word.includes(typed)) return FIT.inside;
-  if (mayBeMistyped && typed.length >= 6 && isOneSlipApart(typed, word.slice(0, typed.length))) {
-    return FIT.slipInPrefix;
+  if (typed > '\u3040' ? word.includes(typed) : typed.length >= 4 && word.endsWith(typed)) return FIT.inside;
+  if (!mayBeMistyped) return 0;
+  for (const [form, fit] of forms) {
+    // People seldom get the first letter wrong.
+    if (fit >= FIT.number && isOneSlipApart(form, word))
+      return FIT.slip * fit - (word[0] === typed[0] ? 0 : 0.1);
   }
-  return 0;
+  return typed.length >= 6 && isOneSlipApart(typed, word.slice(0, typed.length)) ? FIT.slipInPrefix : 0;
 }

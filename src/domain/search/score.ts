@@ -3,21 +3,25 @@ import { FIT, fitOf, type Term } from './query';
 export interface Match {
   /** Higher is better. */
   readonly score: number;
-  /** It rests on a typo, or on part of a longer word. */
-  readonly isGuess: boolean;
+  readonly supposesTypo: boolean;
 }
 
 export type Matcher = (words: readonly string[]) => Match | null;
 
+// How well the words fit counts most, up to 1. These are added to it.
+const FOR_SAYING_LITTLE_ELSE = 0.3;
+const FOR_EACH_DETAIL = 0.25;
+const FOR_STARTING_WITH_A_TERM = 0.04;
+
 /** Scores names, given as their words. It remembers each word's fit, since names share most words. */
 export function matcherFor(terms: readonly Term[]): Matcher {
   const known = terms.map((term) => ({ term, fits: new Map<string, number>() }));
-  const required = terms.filter((term) => !term.isOptional).length;
+  const required = terms.filter((term) => term.role === 'required').length;
 
   return (words) => {
-    let total = 0;
-    let worst = 1;
+    let score = 0;
     let covered = 0;
+    let supposesTypo = false;
     let leads = false;
     for (const { term, fits } of known) {
       let best = 0;
@@ -29,35 +33,44 @@ export function matcherFor(terms: readonly Term[]): Matcher {
         // "icecream" is "ice cream".
         if (fit < FIT.synonym && term.word.startsWith(word) && term.forms.has(word + words[at + 1])) {
           fit = FIT.synonym;
+          covered++;
         }
         if (fit > best) [best, bestAt] = [fit, at];
       }
-      if (term.isOptional) {
-        if (best >= FIT.prefix) covered += 1.1;
-        continue;
-      }
-      if (best === 0) return null;
-      total += best;
-      worst = Math.min(worst, best);
+      if (term.role === 'required') {
+        if (best === 0) return null;
+        score += best / required;
+        supposesTypo ||= best < FIT.inside;
+      } else if (best < FIT.prefix) continue;
+      if (term.role === 'detail') score += FOR_EACH_DETAIL;
       covered++;
       leads ||= bestAt === 0;
     }
-    // How well the words fit counts most, then how little else the name says, then whether it starts with one.
-    const score = total / required + (0.3 * covered) / Math.max(words.length, required) + (leads ? 0.04 : 0);
-    return { score, isGuess: worst < FIT.prefix };
+    score += FOR_SAYING_LITTLE_ELSE * Math.min(1, covered / words.length);
+    return { score: leads ? score + FOR_STARTING_WITH_A_TERM : score, supposesTypo };
   };
 }
 
-/** The matching items, best first and in their given order where equal. Guesses come after all others. */
-export function ranked<Item>(items: readonly Item[], matchOf: (item: Item) => Match | null): Item[] {
-  const found: { item: Item; match: Match; at: number }[] = [];
+export interface Found<Item> extends Match {
+  readonly item: Item;
+}
+
+/** Sorts what was typed rightly before what supposes a typo, and then by score. */
+function bestFirst(a: Match, b: Match): number {
+  return Number(a.supposesTypo) - Number(b.supposesTypo) || b.score - a.score;
+}
+
+/** The matching items, best first and in their given order where equal. */
+export function ranked<Item>(items: readonly Item[], matchOf: (item: Item) => Match | null): Found<Item>[] {
+  const found: (Found<Item> & { at: number })[] = [];
   items.forEach((item, at) => {
     const match = matchOf(item);
-    if (match) found.push({ item, match, at });
+    if (match) found.push({ item, at, score: match.score, supposesTypo: match.supposesTypo });
   });
-  found.sort(
-    (a, b) =>
-      Number(a.match.isGuess) - Number(b.match.isGuess) || b.match.score - a.match.score || a.at - b.at,
-  );
-  return found.map(({ item }) => item);
+  return found.sort((a, b) => bestFirst(a, b) || a.at - b.at);
+}
+
+/** Moves a match up or down for what is known about the item besides its name. */
+export function nudged(match: Match | null, by: number): Match | null {
+  return match && { score: match.score + by, supposesTypo: match.supposesTypo };
 }

@@ -3,6 +3,8 @@ import { termsOf } from './query';
 import { matcherFor, ranked } from './score';
 import { wordsOf } from './words';
 
+const MIN_TYPO_LENGTH = 4;
+
 // Folding is the slow part, and the same names come back with every keystroke.
 const MAX_REMEMBERED = 30_000;
 const remembered = new Map<string, string[]>();
@@ -26,12 +28,12 @@ export function searchByName<Item>(
   textOf: (item: Item) => string,
   query: string,
 ): Item[] {
-  const terms = termsOf(query);
+  const terms = termsOf(query, MIN_TYPO_LENGTH);
   if (terms.length === 0) {
     // Nothing but symbols or emoji, which a name may have too.
     const symbols = foldText(query.trim());
     return items.filter((item) => symbols === '' || textOf(item).includes(symbols));
   }
   const matchOf = matcherFor(terms);
-  return ranked(items, (item) => matchOf(rememberedWordsOf(textOf(item))));
+  return ranked(items, (item) => matchOf(rememberedWordsOf(textOf(item)))).map(({ item }) => item);
 }

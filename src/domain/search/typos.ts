@@ -1,6 +1,3 @@
-/** Shorter words have too many neighbours for a guess to help. */
-export const MIN_TYPO_LENGTH = 4;
-
 /** True where one letter is wrong, missing, extra or swapped with the next. */
 export function isOneSlipApart(a: string, b: string): boolean {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;
