@@ -1,3 +1,5 @@
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const storageRoutes: Route[] = [];
+export const storageRoutes: Route[] = [
+  route('Data', 'settings/data', async () => (await import('@/features/data/data-screen')).DataScreen),
+];

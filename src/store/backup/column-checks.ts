@@ -1,5 +1,5 @@
 import { countRatio, type Count } from '@/domain/amounts/count';
-import { REGIONAL_MEASURES } from '@/domain/amounts/measures';
+import { isStandard, type Measure } from '@/domain/amounts/measures';
 import { parseDay } from '@/domain/days/day';
 import type { Food, IngredientUse, NamedPortion } from '@/domain/food/food';
 import { perNutrient } from '@/domain/nutrition/nutrients';
@@ -31,7 +31,7 @@ const isPositiveCount = isTextThat(
 const isCount = either(matches(DECIMAL), isPositiveCount);
 const isFigure: Check = (value) => typeof value === 'number' && value >= 0 && value < 1e18;
 
-const isStandardMeasure = isOneOf(...Object.values(REGIONAL_MEASURES).flat());
+const isStandardMeasure = isTextThat((text) => isStandard(text as Measure) && !(text in Object.prototype));
 const isServingMeasure = either(isStandardMeasure, matches(/^named:/));
 const isSize = isShaped({ count: isPositiveCount, measure: isStandardMeasure });
 const isPortions = isListOf(isShaped<NamedPortion>({ name: isText, size: isSize }));

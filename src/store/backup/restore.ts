@@ -3,7 +3,7 @@ import { columnList, emptyTables, numberOf, statementsOn, tablesOf, type Stateme
 import { saveCopy, type Copy } from '../db/copies';
 import type { Store } from '../db/store';
 import type { Clock, Device, Sql } from '../ports';
-import type { Incoming } from './incoming';
+import { incomingCopy, type Incoming } from './incoming';
 import { summaryOf, type Summary } from './summary';
 
 const ATTACH = 'ATTACH ? AS incoming';
@@ -51,9 +51,15 @@ async function swapRows(sql: Statements, path: string, onProgress: OnProgress): 
   }
 }
 
+interface Target {
+  readonly store: Store;
+  readonly device: Device;
+  readonly clock: Clock;
+}
+
 /** Replaces every row in one transaction. Gives the copy of what was there, which restores like any other. */
 export async function restore(
-  { store, device, clock }: { store: Store; device: Device; clock: Clock },
+  { store, device, clock }: Target,
   incoming: Incoming,
   onProgress: OnProgress,
 ): Promise<Copy> {
@@ -68,4 +74,15 @@ export async function restore(
   });
   const [safetyCopy] = await Promise.all([saving, swapping, store.alone(detach)]);
   return safetyCopy;
+}
+
+export async function restoreCopy(target: Target, copy: Copy, onProgress: OnProgress): Promise<Copy> {
+  const { store, device } = target;
+  const incoming = await incomingCopy(device.databases, copy);
+  try {
+    return await restore(target, incoming, onProgress);
+  } finally {
+    // The next start sweeps it where this fails.
+    await Promise.allSettled([store.alone(() => device.databases.remove(incoming.name))]);
+  }
 }

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/components/format/use-format';
+import type { Summary } from '@/store/backup/summary';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+const LINES = ['entries', 'products', 'recipes', 'trips', 'firstDay', 'lastDay', 'currencyCode'] as const;
+
+const styles = StyleSheet.create({ figure: { textAlign: 'right' } });
+
+/** The diary as it is beside the diary as it would be. What changes is set in bold. */
+export function Comparison({ before, after }: { before: Summary; after: Summary }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function textOf(summary: Summary, line: (typeof LINES)[number]): string {
+    if (line === 'currencyCode') return summary[line] ?? t('storage.preview.none');
+    if (line !== 'firstDay' && line !== 'lastDay') return format.number(summary[line]);
+    const day = summary[line];
+    return day === null ? t('storage.preview.none') : format.day(day, 'date');
+  }
+
+  const isWorthALine = (line: (typeof LINES)[number]): boolean =>
+    line === 'currencyCode'
+      ? before[line] !== after[line]
+      : line === 'entries' || Boolean(before[line] || after[line]);
+
+  return (
+    <Column>
+      <Row aria-hidden>
+        <Column grow />
+        <Text variant="label" tone="quiet" grow style={styles.figure}>
+          {t('storage.preview.before')}
+        </Text>
+        <Text variant="label" grow style={styles.figure}>
+          {t('storage.preview.after')}
+        </Text>
+      </Row>
+      {LINES.filter(isWorthALine).map((line) => {
+        const texts = {
+          name: t(`storage.preview.${line}`),
+          before: textOf(before, line),
+          after: textOf(after, line),
+        };
+        return (
+          <Row key={line} top accessible role="group" aria-label={t('storage.preview.spoken', texts)}>
+            <Text grow>{texts.name}</Text>
+            <Text tone="quiet" grow style={styles.figure}>
+              {texts.before}
+            </Text>
+            <Text variant={texts.before === texts.after ? 'body' : 'strong'} grow style={styles.figure}>
+              {texts.after}
+            </Text>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
