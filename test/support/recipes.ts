@@ -6,7 +6,7 @@ import { cookBatch } from '@/store/recipes/batch-commands';
 import { saveRecipe } from '@/store/recipes/recipe-commands';
 import { loadRecipe } from '@/store/recipes/recipe-queries';
 
-export const portions = (value) => quantityOf(value, 'serving');
+export const portions = (value) => quantityOf(value, 'portion');
 
 /** `parts` are pairs of a product or a recipe and its quantity. With `id`, it replaces that recipe. */
 export async function addRecipe(

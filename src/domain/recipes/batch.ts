@@ -3,7 +3,7 @@ import { milli, milliRatio, quantityOf, type Milli, type Quantity } from '../amo
 import type { DayKey } from '../days/day';
 import { amountOf } from '../food/amount';
 import { exactCost } from '../food/cost';
-import type { Food } from '../food/food';
+import type { Food, FoodChoice, FoodRef } from '../food/food';
 import { roundToMinor, type Minor } from '../money/money';
 import { approximate, over, ratio } from '../numbers/ratio';
 
@@ -40,6 +40,15 @@ export function servingsIn(food: Food, amountMilli: Milli): number {
 export function servedQuantity(food: Food, amountMilli: Milli): Quantity {
   const count = servingsIn(food, amountMilli) * approximate(countRatio(food.serving.count));
   return quantityOf(Number(count.toFixed(2)), food.serving.measure);
+}
+
+/** A serving, or the rest where less than that is left. */
+export function nextHelpingOf({ food, leftMilli }: Batch): Quantity {
+  return leftMilli > 0 && servingsIn(food, leftMilli) < 1 ? servedQuantity(food, leftMilli) : food.serving;
+}
+
+export function batchChoice({ id, food }: Batch): FoodChoice<FoodRef> {
+  return { origin: { kind: 'batch', id }, food };
 }
 
 export function costOfPart(food: Food, amountMilli: Milli): Minor | null {

@@ -74,19 +74,17 @@ function productsUsed(ingredients: readonly Ingredient[]): IngredientUse[] {
 function potMeasures({
   portions,
   weight,
-}: RecipeYield): Pick<Food, 'unit' | 'pack' | 'serving' | 'pieceGramsMilli'> {
+}: RecipeYield): Pick<Food, 'unit' | 'pack' | 'serving' | 'potGramsMilli'> {
   if (portions === null) {
     const isMetric = weight.measure === 'g' || weight.measure === 'kg';
     return { unit: 'g', pack: weight, serving: isMetric ? quantityOf(100, 'g') : quantityOf(4, 'oz') };
   }
   return {
     unit: 'pc',
-    pack: { count: portions, measure: 'pc' },
-    serving: quantityOf(1, 'pc'),
-    pieceGramsMilli: weight
-      ? roundToMilli(
-          over(times(countRatio(weight.count), standardSize(weight.measure)), countRatio(portions)),
-        )
+    pack: { count: portions, measure: 'portion' },
+    serving: quantityOf(1, 'portion'),
+    potGramsMilli: weight
+      ? roundToMilli(times(countRatio(weight.count), standardSize(weight.measure)))
       : undefined,
   };
 }
@@ -107,4 +105,13 @@ export function potOf(name: string, makes: RecipeYield, ingredients: readonly In
     nutrientsArePartial: arePartial,
     ingredients: productsUsed(ingredients),
   };
+}
+
+/** An ingredient's part of the pot's cost, from 0 to 1. Null where it has no price, or the pot is free. */
+export function shareOfCost(
+  { food, quantity }: Ingredient,
+  { priceMinor, priceDivisor = 1 }: Food,
+): number | null {
+  const cost = exactCostOf(food, quantity);
+  return cost && priceMinor ? (approximate(cost) * priceDivisor) / priceMinor : null;
 }

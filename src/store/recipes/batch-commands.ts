@@ -5,14 +5,16 @@ import { newId } from '../db/columns';
 import type { Tx } from '../db/store';
 import { deleteEntries, undoEntryChange, type EntryChange } from '../diary/entry-commands';
 import { foodColumns } from '../foods/food-copy';
+import { recordCooking } from '../stock/ingredient-uses';
 import { loadRecipe } from './recipe-queries';
 
 /** Makes a batch at today's prices. It takes its ingredients from home now, so its portions take none. */
-export async function cookBatch({ db, today, now }: Tx, recipeId: string): Promise<string> {
+export async function cookBatch(tx: Tx, recipeId: string): Promise<string> {
+  const { db, today, now } = tx;
   const recipe = await loadRecipe(db, recipeId);
   const amount = recipe && packageAmount(recipe.food);
   if (!recipe || !amount) throw new RangeError('There is no such recipe.');
-  const { ingredients, ...pot } = recipe.food;
+  const { ingredients = [], ...pot } = recipe.food;
   const id = newId();
   await db
     .insertInto('batch')
@@ -21,11 +23,11 @@ export async function cookBatch({ db, today, now }: Tx, recipeId: string): Promi
       recipeId,
       ...foodColumns(pot),
       amountMilli: roundToMilli(amount),
-      taken: JSON.stringify(ingredients),
       cookedDay: today,
       cookedAt: now,
     })
     .execute();
+  await recordCooking(tx, id, ingredients);
   return id;
 }
 

@@ -1,9 +1,9 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { milli } from '@/domain/amounts/quantity';
+import { milli, type Milli } from '@/domain/amounts/quantity';
 import type { DayKey, DayRange } from '@/domain/days/day';
-import type { IngredientUse } from '@/domain/food/food';
 import type { Minor } from '@/domain/money/money';
 import { costOfPart, CRUMBS_MILLI, withoutCrumbs, type Batch } from '@/domain/recipes/batch';
+import { foodLacks } from '@/domain/trends/filling-in';
 import type { BatchRow } from '../db/schema/recipes';
 import type { Db } from '../db/store';
 import { foodOfColumns } from '../foods/food-copy';
@@ -11,15 +11,12 @@ import { foodOfColumns } from '../foods/food-copy';
 const amountLogged = (planned: 0 | 1): RawBuilder<number> =>
   sql`(SELECT total(amountMilli) FROM entry WHERE batchId = batch.id AND planned = ${sql.lit(planned)})`;
 
-async function loadBatchesWhere(
-  db: Db,
-  condition: RawBuilder<SqlBool>,
-): Promise<(Batch & Pick<BatchRow, 'endedDay' | 'endedAt'>)[]> {
+async function loadBatchesWhere(db: Db, condition: RawBuilder<SqlBool>): Promise<Batch[]> {
   const rows = await db
     .selectFrom('batch')
     .leftJoin('recipe', 'recipe.id', 'batch.recipeId')
     .select(['batch.id', 'recipeId', 'food', 'priceMinor', 'amountMilli', 'photoFile'])
-    .select(['cookedDay', 'cookedAt', 'endedDay', 'endedAt'])
+    .select(['cookedDay', 'cookedAt'])
     .select([amountLogged(0).as('eatenMilli'), amountLogged(1).as('plannedMilli')])
     .where(condition)
     .orderBy('batch.id')
@@ -44,42 +41,38 @@ export function loadOpenBatches(db: Db): Promise<Batch[]> {
   );
 }
 
-/** What cooking one batch took from the food at home. A product in it may have been deleted since. */
-export interface Cooking {
-  readonly day: DayKey;
-  /** An ISO instant. */
-  readonly at: string;
-  readonly ingredients: readonly IngredientUse[];
-}
-
-/** Oldest first, from a day on or from the start. */
-export async function loadCookings(db: Db, from?: DayKey): Promise<Cooking[]> {
-  const rows = await db
-    .selectFrom('batch')
-    .select(['cookedDay as day', 'cookedAt as at', 'taken'])
-    .where('cookedDay', '>=', from ?? ('' as DayKey))
-    .orderBy('id')
-    .execute();
-  return rows.map(({ taken, ...when }) => ({ ...when, ingredients: JSON.parse(taken) as IngredientUse[] }));
-}
-
-export interface ThrownAwayBatch {
-  readonly name: string;
-  readonly day: DayKey;
-  /** What the part that was never logged cost. Null with no price. */
+/** The part of a batch that was not eaten. */
+export interface BatchRemains {
   readonly costMinor: Minor | null;
-  readonly costIsPartial: boolean;
+  /** In whole or in part. */
+  readonly lacksPrice: boolean;
 }
 
-export async function loadThrownAwayBatches(db: Db, { from, to }: DayRange): Promise<ThrownAwayBatch[]> {
-  const batches = await loadBatchesWhere(
+async function loadRemains(
+  db: Db,
+  batches: RawBuilder<SqlBool>,
+  used: RawBuilder<SqlBool>,
+): Promise<BatchRemains[]> {
+  const { rows } = await sql<Pick<BatchRow, 'food' | 'priceMinor'> & { remainsMilli: Milli }>`
+    SELECT food, priceMinor,
+      amountMilli - (SELECT total(amountMilli) FROM entry WHERE batchId = batch.id AND ${used}) AS remainsMilli
+    FROM batch WHERE ${batches} AND remainsMilli > ${CRUMBS_MILLI}`.execute(db);
+  return rows.map((row) => {
+    const food = foodOfColumns(row.food, row.priceMinor);
+    return { costMinor: costOfPart(food, row.remainsMilli), lacksPrice: foodLacks(food, 'cost') };
+  });
+}
+
+/** What was never logged of each batch that was thrown away in the range. */
+export function loadThrownAwayBatches(db: Db, { from, to }: DayRange): Promise<BatchRemains[]> {
+  return loadRemains(db, sql`ending = 'thrownAway' AND endedDay BETWEEN ${from} AND ${to}`, sql`TRUE`);
+}
+
+/** What was there of each batch at the end of a day. */
+export function loadBatchesAtHome(db: Db, day: DayKey): Promise<BatchRemains[]> {
+  return loadRemains(
     db,
-    sql`ending = 'thrownAway' AND endedDay BETWEEN ${from} AND ${to}`,
+    sql`cookedDay <= ${day} AND (endedDay IS NULL OR endedDay > ${day})`,
+    sql`planned = 0 AND day <= ${day}`,
   );
-  return batches.map(({ food, endedDay, cookedDay, leftMilli }) => ({
-    name: food.name,
-    day: endedDay ?? cookedDay,
-    costMinor: costOfPart(food, leftMilli),
-    costIsPartial: food.priceIsPartial === true,
-  }));
 }

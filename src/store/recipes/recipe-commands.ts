@@ -1,6 +1,4 @@
-import type { Quantity } from '@/domain/amounts/quantity';
-import type { Food, FoodChoice } from '@/domain/food/food';
-import type { StoredRecipe } from '@/domain/recipes/recipe';
+import type { IngredientChoice, RecipeDetails } from '@/domain/recipes/draft';
 import { recipesContaining } from '@/domain/recipes/recipe-book';
 import { newId } from '../db/columns';
 import type { Tx } from '../db/store';
@@ -9,17 +7,6 @@ import { foodColumns } from '../foods/food-copy';
 import { adoptFood } from '../products/product-commands';
 import { keepRecipeCopies } from './ingredient-copies';
 import { loadStoredRecipes } from './recipe-queries';
-
-export interface IngredientChoice {
-  /** Null for the copy of a deleted food. */
-  readonly origin: FoodChoice['origin'] | null;
-  readonly food: Food;
-  readonly quantity: Quantity;
-}
-
-export interface RecipeDetails extends Pick<StoredRecipe, 'name' | 'makes' | 'photoFile' | 'notes'> {
-  readonly ingredients: readonly IngredientChoice[];
-}
 
 async function refuseCycle({ db }: Tx, id: string, { name, ingredients }: RecipeDetails): Promise<void> {
   const partIds = ingredients.flatMap(({ origin }) => (origin?.kind === 'recipe' ? [origin.id] : []));

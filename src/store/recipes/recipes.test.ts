@@ -11,7 +11,7 @@ import { loadEntries } from '../diary/entry-queries';
 import { loadLeftovers, loadOwnFoods } from '../foods/own-foods';
 import { recordTypedPrice } from '../prices/price-commands';
 import { endBatch, reopenBatch, uncookBatch } from './batch-commands';
-import { loadCookings, loadOpenBatches, loadThrownAwayBatches } from './batch-queries';
+import { loadOpenBatches, loadThrownAwayBatches } from './batch-queries';
 import { countRecipesUsing, keepRecipeCopies } from './ingredient-copies';
 import { deleteRecipe, saveRecipe } from './recipe-commands';
 import { loadRecipe } from './recipe-queries';
@@ -226,11 +226,10 @@ describe('a batch', () => {
     const { store, chili } = await kitchen();
     const batch = await cook(store, chili);
     expect((await logDish(store, batch)).food.ingredients).toBeUndefined();
-    expect(await store.read(loadCookings)).toMatchObject([
-      { day: '2027-01-06', ingredients: chili.food.ingredients },
-    ]);
+    const taken = () => store.read((db) => db.selectFrom('ingredientUse').selectAll().execute());
+    expect(await taken()).toMatchObject(chili.food.ingredients);
     await store.write((tx) => uncookBatch(tx, batch.id));
-    expect(await store.read(loadCookings)).toEqual([]);
+    expect(await taken()).toEqual([]);
   });
 
   it('is gone after three thirds, and back when one is deleted', async () => {
@@ -251,9 +250,7 @@ describe('a batch', () => {
     const wasted = () => store.read((db) => loadThrownAwayBatches(db, JANUARY));
     const unplanned = await store.write((tx) => endBatch(tx, batch.id, 'thrownAway'));
     expect([await left(), (await entries()).length]).toEqual([[], 1]);
-    expect(await wasted()).toEqual([
-      { name: 'Chili', day: '2027-01-06', costMinor: 480, costIsPartial: false },
-    ]);
+    expect(await wasted()).toEqual([{ costMinor: 480, lacksPrice: false }]);
     await store.write((tx) => reopenBatch(tx, batch.id, unplanned));
     expect([await left(), (await entries()).length]).toEqual([[3], 2]);
     await store.write((tx) => endBatch(tx, batch.id, 'finished'));

@@ -36,8 +36,6 @@ export interface BatchRow {
   food: string;
   /** The whole pot, in the food's unit. */
   amountMilli: Milli;
-  /** What cooking took from the food at home: IngredientUse[] as JSON. */
-  taken: string;
   cookedDay: DayKey;
   cookedAt: string;
   /** Null for a batch that is still there, or that was simply eaten up. */
@@ -81,7 +79,6 @@ export const RECIPE_SCHEMA = [
     priceMinor INTEGER CHECK (priceMinor >= 0),
     food TEXT NOT NULL,
     amountMilli INTEGER NOT NULL CHECK (amountMilli > 0),
-    taken TEXT NOT NULL,
     cookedDay TEXT NOT NULL,
     cookedAt TEXT NOT NULL,
     ending TEXT CHECK (ending IN ('finished', 'thrownAway')),
