@@ -1,9 +1,16 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
+
+// Xcode and Gradle run this command for release builds alone, which must not ship without the barcode list.
+if (process.argv.includes('export:embed')) {
+  const check = [require.resolve('tsx/cli'), 'tools/data/main.ts', '--require'];
+  execFileSync(process.execPath, check, { cwd: __dirname, stdio: 'inherit' });
+}
 
 // Expo reads the `@/` alias from tsconfig.json, and splits off each `new Worker(new URL(...))` by itself.
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push('wasm', 'sqlite');
+config.resolver.assetExts.push('wasm');
 
 // sqlite-wasm's entry imports a client for its own worker, which Metro cannot bundle and the app never uses.
 config.resolver.resolveRequest = (context, name, platform) =>

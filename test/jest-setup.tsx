@@ -5,9 +5,13 @@ import { installFreshDevice, uninstallDevice } from './support/node-device';
 
 // Only the device is stood in for. Everything above it is the app's own code, on real SQLite.
 jest.mock('@/platform/device', () => jest.requireActual('./support/node-device'));
+jest.mock('@/platform/reference', () => jest.requireActual('./support/reference-files'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../node_modules/expo-widgets/build/ExpoWidgets', () =>
+  jest.requireActual('./support/expo-widgets-module'),
 );
 // LegendList shows no rows until it has been measured, and nothing is measured here.
 jest.mock('@legendapp/list/react-native', () => ({

@@ -16,8 +16,13 @@ export function BackgroundWork(): null {
     toast({ text: t('phone.update.ready'), action: { label: t('phone.update.restart'), onPress: restart } }),
   );
   useEffect(() => {
-    // With no network or no room it fails, and the next start tries again.
-    const timer = setTimeout(() => keepAppOffline(offerUpdate).catch(() => {}), OFFLINE_DELAY_MS);
+    const timer = setTimeout(() => {
+      // With no network or no room these fail, and the next start tries again.
+      keepAppOffline(offerUpdate)
+        .catch(() => {})
+        .then(async () => (await import('@/components/reference/load-lists')).loadLists())
+        .catch(() => {});
+    }, OFFLINE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return null;

@@ -15,11 +15,17 @@ export function filesUnder(path: string): string[] {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
+export const OFFLINE_ENVIRONMENT: NodeJS.ProcessEnv = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
+
 /** Runs Expo's command line with no network, and throws if it fails. */
 export function runExpo(...parameters: string[]): void {
   const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...parameters], {
     cwd: ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: OFFLINE_ENVIRONMENT,
     stdio: 'inherit',
   });
   if (status !== 0) throw new Error(`expo ${parameters.join(' ')} failed.`);

@@ -51,10 +51,10 @@ export async function serve(folder: string, port: number): Promise<Server> {
 }
 
 /** The whole of a command that serves the app: says where, or says why not and fails. */
-export async function serveCommand(folder: string, prepare?: () => void): Promise<void> {
+export async function serveCommand(folder: string, prepare?: () => Promise<void>): Promise<void> {
   try {
     const port = chosenPort();
-    prepare?.();
+    await prepare?.();
     await serve(folder, port);
     console.log(`Food Cost Tracker is at ${addressOf(port)} (Ctrl+C stops it)`);
   } catch (error) {

@@ -1,7 +1,9 @@
+import { offerBarcodeList } from '../data/prepare';
 import { DIST } from './project';
 import { serveCommand } from './server';
-import { buildWeb, isBuildCurrent } from './web-build';
+import { buildWeb } from './web-build';
 
-void serveCommand(DIST, () => {
-  if (!isBuildCurrent()) buildWeb();
+void serveCommand(DIST, async () => {
+  await offerBarcodeList();
+  await buildWeb({ onlyIfStale: true });
 });

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { ensureReference } from '../data/prepare';
 import { DIST, filesUnder, ROOT, runExpo } from './project';
 import { SECURITY_POLICY } from './hosting';
 import { writeServiceWorker } from './write-service-worker';
@@ -43,12 +44,10 @@ function writeCompressedCopies(): void {
   }
 }
 
-export function isBuildCurrent(): boolean {
-  return existsSync(STAMP) && readFileSync(STAMP, 'utf8') === inputsFingerprint();
-}
-
-export function buildWeb(): void {
+export async function buildWeb({ onlyIfStale }: { onlyIfStale: boolean }): Promise<void> {
+  await ensureReference();
   const fingerprint = inputsFingerprint();
+  if (onlyIfStale && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) return;
   runExpo('export', '--platform', 'web', '--output-dir', DIST);
   addSecurityPolicy();
   writeServiceWorker(DIST);

@@ -8,7 +8,7 @@ workers?.addEventListener('controllerchange', () => {
   controller = workers.controller;
 });
 
-/** Stores the app and its food lists in the browser, and says when a newer version has been stored too. */
+/** Stores the app's files in the browser, and says when a newer version has been stored too. */
 export async function keepAppOffline(onUpdateReady: (restart: () => void) => void): Promise<void> {
   if (!workers) return;
   await workers.register('/service-worker.js');
