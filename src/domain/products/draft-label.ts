@@ -1,7 +1,7 @@
 import type { Unit } from '../amounts/measures';
 import { quantityOf } from '../amounts/quantity';
 import { amountOf, type Measurable } from '../food/amount';
-import { nutrientBasis } from '../food/food';
+import { nutrientBasis, type Food } from '../food/food';
 import { numberField, orBlank, parseNumber, type NumberMarks } from '../numbers/decimal';
 import { approximate } from '../numbers/ratio';
 import {
@@ -15,6 +15,7 @@ import {
 import type { ProductDraft } from './draft';
 import { noting, type DraftProblems } from './draft-problems';
 import { readSizes } from './draft-sizes';
+import { doubtedEnergy } from './label-warnings';
 
 /** Per 100 g, per 100 ml or per piece. */
 function maxNutrient(nutrient: Nutrient, unit: Unit): number {
@@ -62,4 +63,11 @@ export function readLabel(
     const value = toKcal(typed, energyUnit);
     return amount === basis ? value : (value * basis) / amount;
   });
+}
+
+/** The kcal that the label's macronutrients imply, in its own terms, where its energy is far from that. */
+export function doubtedLabelEnergy(draft: ProductDraft, food: Food): number | null {
+  const implied = doubtedEnergy(food);
+  const amount = labelAmount(draft, food, food.unit);
+  return implied === null || amount === null ? null : (implied * amount) / nutrientBasis(food.unit);
 }

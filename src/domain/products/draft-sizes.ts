@@ -21,19 +21,19 @@ export function missingBridge(food: Measurable, unit: Unit): MissingBridge | nul
   return [unit, food.unit].includes('ml') && food.densityMilli === undefined ? 'needsDensity' : null;
 }
 
-export const BRIDGE_FIELDS = { needsPieceWeight: 'pieceGrams', needsDensity: 'density' } as const;
+/** The fields that convert between weight, pieces and volume. */
+export const BRIDGES = ['pieceGrams', 'density'] as const;
+
+export type Bridge = (typeof BRIDGES)[number];
 
 /** The conversions that the package and the serving rely on, whether or not they are given yet. */
-export function neededBridges(draft: ProductDraft): ('pieceGrams' | 'density')[] {
+export function neededBridges(draft: ProductDraft): Bridge[] {
   const others = [draft.packMeasure, draft.servingMeasure]
     .filter(isStandard)
     .map(unitOf)
     .filter((unit) => unit !== draft.unit);
-  const involves = (unit: Unit): boolean => others.length > 0 && [...others, draft.unit].includes(unit);
-  return [
-    ...(involves('pc') ? (['pieceGrams'] as const) : []),
-    ...(involves('ml') ? (['density'] as const) : []),
-  ];
+  const units: Unit[] = others.length > 0 ? [...others, draft.unit] : [];
+  return BRIDGES.filter((bridge) => units.includes(bridge === 'density' ? 'ml' : 'pc'));
 }
 
 /** What a blank serving size stands for: 100 g or ml, a smaller package whole, or one of any other measure. */

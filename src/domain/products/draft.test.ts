@@ -88,7 +88,7 @@ describe('a new product', () => {
   });
 
   test('loose goods are priced by the kg: 0.186 kg at 8.20 is 1.53', () => {
-    const food = foodOf(pasta(looseChanges(true, 'metric'), { price: '8.20' }));
+    const food = foodOf(pasta(looseChanges(blankDraft('kcal'), true, 'metric'), { price: '8.20' }));
     expect(helpingOf(food, quantityOf(0.186, 'kg')).costMinor).toBe(153);
   });
 });

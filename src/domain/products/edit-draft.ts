@@ -44,11 +44,10 @@ export function editDraft(
   return withLabelText(draft, marks);
 }
 
-/** Loose goods have no package, so a kg or a lb stands in for one. */
-export function looseChanges(soldLoose: boolean, system: MeasureSystem): Partial<ProductDraft> {
-  return soldLoose
-    ? { soldLoose, packCount: '1', packMeasure: system === 'us' ? 'lb' : 'kg' }
-    : { soldLoose };
+/** Loose goods have no package, so a kg or a lb stands in for one. A price keeps the amount it was given for. */
+export function looseChanges(draft: ProductDraft, soldLoose: boolean, system: MeasureSystem): Partial<ProductDraft> {
+  if (!soldLoose || (draft.price.trim() !== '' && draft.packCount.trim() !== '')) return { soldLoose };
+  return { soldLoose, packCount: '1', packMeasure: system === 'us' ? 'lb' : 'kg' };
 }
 
 /** Replaces a named portion, or with null removes it. A serving that was given in it keeps its size. */
@@ -69,4 +68,15 @@ export function portionChanges(
     servingCount: numberField(amount && approximate(amount), marks),
     servingMeasure: draft.unit,
   };
+}
+
+/** Takes over what changed in the stored product while its form was open, such as a price from its list of prices. */
+export function rebasedDraft(draft: ProductDraft, old: ProductDraft, stored: ProductDraft): ProductDraft {
+  const changes = Object.entries(stored).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(old[key as keyof ProductDraft]),
+  );
+  if (changes.length === 0) return draft;
+  // A price means nothing without its package, so they come together.
+  const { price, packCount, packMeasure } = stored;
+  return { ...draft, ...Object.fromEntries(changes), price, packCount, packMeasure };
 }

@@ -14,6 +14,12 @@ export async function findProductByCode(db: Db, { readings }: Code): Promise<Pro
   return readings.flatMap((gtin) => products.filter(({ barcode }) => barcode === gtin))[0] ?? null;
 }
 
+/** The product other than `id` that has this code. */
+export async function findDuplicate(db: Db, code: Code | null, id: string | null): Promise<Product | null> {
+  const product = code && (await findProductByCode(db, code));
+  return product?.id === id ? null : product;
+}
+
 export type CodeMatch =
   | { readonly kind: 'known'; readonly product: Product }
   /** Products whose weighed-goods label has the same item part. The user says which it is, if any. */

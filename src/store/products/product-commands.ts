@@ -1,5 +1,5 @@
 import type { FoodChoice, FoodRef } from '@/domain/food/food';
-import { productDetails, type ProductDetails } from '@/domain/food/product';
+import { productDetails, type Product, type ProductDetails } from '@/domain/food/product';
 import { flag, newId } from '../db/columns';
 import type { Tx } from '../db/store';
 import { recordTypedPrice } from '../prices/price-commands';
@@ -18,8 +18,11 @@ export async function createProduct(tx: Tx, details: ProductDetails): Promise<st
   return id;
 }
 
-/** Changes no past entry. A new price, or a new package at the old price, joins the product's prices. */
-export async function updateProduct(tx: Tx, id: string, details: ProductDetails): Promise<void> {
+/**
+ * Gives the product as it was. No past entry changes. A new price, or a new package at the old price,
+ * joins the product's prices.
+ */
+export async function updateProduct(tx: Tx, id: string, details: ProductDetails): Promise<Product> {
   const before = await loadProduct(tx.db, id);
   if (before === null) throw new Error('The product has been deleted.');
   await keepRecipeCopies(tx, id);
@@ -38,6 +41,7 @@ export async function updateProduct(tx: Tx, id: string, details: ProductDetails)
   if (pack !== null && (priceMinor !== before.food.priceMinor || (priceMinor !== null && packChanged))) {
     await recordTypedPrice(tx, id, { priceMinor, pack });
   }
+  return before;
 }
 
 export async function setRegular({ db, now }: Tx, id: string, isRegular: boolean): Promise<void> {
