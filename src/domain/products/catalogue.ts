@@ -11,7 +11,11 @@ export function inNameOrder(products: readonly Product[]): Product[] {
 }
 
 /** The best match first. With no query, the order stays. */
-export function matchingProducts(products: readonly Product[], query: string, regularOnly: boolean): Product[] {
+export function matchingProducts(
+  products: readonly Product[],
+  query: string,
+  regularOnly: boolean,
+): Product[] {
   const candidates = regularOnly ? products.filter(({ isRegular }) => isRegular) : products;
   return searchByName(candidates, ({ food, brand }) => `${food.name} ${brand ?? ''}`, query);
 }

@@ -45,7 +45,11 @@ export function editDraft(
 }
 
 /** Loose goods have no package, so a kg or a lb stands in for one. A price keeps the amount it was given for. */
-export function looseChanges(draft: ProductDraft, soldLoose: boolean, system: MeasureSystem): Partial<ProductDraft> {
+export function looseChanges(
+  draft: ProductDraft,
+  soldLoose: boolean,
+  system: MeasureSystem,
+): Partial<ProductDraft> {
   if (!soldLoose || (draft.price.trim() !== '' && draft.packCount.trim() !== '')) return { soldLoose };
   return { soldLoose, packCount: '1', packMeasure: system === 'us' ? 'lb' : 'kg' };
 }

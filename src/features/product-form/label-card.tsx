@@ -43,7 +43,9 @@ export function LabelCard({ form }: { form: ProductFormState }): ReactNode {
         options={BASES}
         labelOf={(per) => t(`products.form.per.${per}`)}
         value={basis}
-        onChange={(per) => form.edit(per === 'serving' ? { labelBasis: per } : { labelBasis: 'per100', unit: per })}
+        onChange={(per) =>
+          form.edit(per === 'serving' ? { labelBasis: per } : { labelBasis: 'per100', unit: per })
+        }
       />
       <FieldRow widths={[120, 120, 120, 120]}>
         <Field

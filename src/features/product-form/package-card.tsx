@@ -37,7 +37,11 @@ export function PackageCard({ form, children }: { form: ProductFormState; childr
           keypad="decimal"
         />
       </FieldRow>
-      {unitPrice !== null && <Text variant="heading" tone="accent">{unitPrice}</Text>}
+      {unitPrice !== null && (
+        <Text variant="heading" tone="accent">
+          {unitPrice}
+        </Text>
+      )}
       <SizeField
         {...form.field('servingCount')}
         label={t('products.form.servingSize')}

@@ -17,7 +17,8 @@ export const products = {
     editTitle: 'Edit product',
     lookingUp: 'Looking the code up',
     offline: 'Offline — enter details manually',
-    notListed: 'The code {{digits}} is not in the built-in list. Enter it once, and it is known from then on.',
+    notListed:
+      'The code {{digits}} is not in the built-in list. Enter it once, and it is known from then on.',
     found: 'Filled in from the built-in list. The price can wait.',
     brand: 'Brand',
     optional: 'Optional',
@@ -37,7 +38,12 @@ export const products = {
     servingUnit: 'Serving unit',
     unitButton: '{{label}}: {{measure}}',
     measures: { g: 'Weight', ml: 'Volume', pc: 'Count', named: 'Portions' },
-    nutrition: { g: 'Nutrition per 100 g', ml: 'Nutrition per 100 ml', pc: 'Nutrition per piece', serving: 'Nutrition per serving' },
+    nutrition: {
+      g: 'Nutrition per 100 g',
+      ml: 'Nutrition per 100 ml',
+      pc: 'Nutrition per piece',
+      serving: 'Nutrition per serving',
+    },
     labelPer: 'The label’s figures are per',
     per: { g: '100 g', ml: '100 ml', pc: 'piece', serving: 'serving' },
     energyUnit: 'Energy unit',

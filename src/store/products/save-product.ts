@@ -13,7 +13,12 @@ export interface SavedProduct {
 }
 
 /** Saves the form, as a new product where there is no id. Null where another product has the barcode. */
-export async function saveProduct(tx: Tx, id: string | null, details: ProductDetails, code: Code | null): Promise<SavedProduct | null> {
+export async function saveProduct(
+  tx: Tx,
+  id: string | null,
+  details: ProductDetails,
+  code: Code | null,
+): Promise<SavedProduct | null> {
   if (await findDuplicate(tx.db, code, id)) return null;
   if (id === null) return { id: await createProduct(tx, details), mends: [] };
   const { food: before } = await updateProduct(tx, id, details);
