@@ -16,8 +16,11 @@ interface Props<Value> extends Omit<FieldProps, 'value' | 'onChangeText' | 'erro
   readonly save: (tx: Tx, value: Value) => Promise<void>;
 }
 
+/** Keeps room for "Saved", which would otherwise move the screen under the very tap that left the field. */
+const BLANK_LINE = '\u00a0';
+
 /** A setting with no Save button. It is saved on Enter, and on leaving the field, the tab or the app. */
-export function SavingField<Value>({ stored, show, read, save, hint, ...field }: Props<Value>): ReactNode {
+export function SavingField<Value>({ stored, show, read, save, hint = BLANK_LINE, ...field }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const { store } = useServices();
   const storedText = show(stored);

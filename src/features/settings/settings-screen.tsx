@@ -1,11 +1,13 @@
 import Database from 'lucide-react-native/icons/database';
 import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabPage } from '@/components/navigation/tab-page';
 import { useGo } from '@/components/navigation/use-go';
 import { useRead } from '@/components/store/use-read';
+import { hasWidgets } from '@/platform/widgets';
 import { loadTargets } from '@/store/settings/targets';
 import { Card } from '@/ui/card';
 import { Icon, type IconShape } from '@/ui/icon';
@@ -45,6 +47,7 @@ export function SettingsScreen(): ReactNode {
           <DisplayCard />
           <Card rows>
             <LinkRow to="Data" icon={Database} note={t('settings.dataNote')} />
+            {hasWidgets && <LinkRow to="Widgets" icon={LayoutGrid} />}
             <LinkRow to="Privacy" icon={ShieldCheck} />
             <LinkRow to="About" icon={Info} />
           </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/format/use-format';
 import { useToday } from '@/components/store/use-today';
 import { budgetOn, goalsOn, type BudgetPeriod, type TargetHistory } from '@/domain/budget/targets';
@@ -9,8 +10,9 @@ import { accept, refuse, type Parsed } from '@/domain/numbers/parsed';
 import { fromKcal, toKcal, type Nutrient } from '@/domain/nutrition/nutrients';
 import { setBudget, setGoal } from '@/store/settings/targets';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { SavingField } from './saving-field';
 
 interface Props {
@@ -19,6 +21,8 @@ interface Props {
 
 const MAX_GOAL_KCAL = 20_000;
 const MAX_GOAL_GRAMS = 2000;
+
+const styles = StyleSheet.create({ endsInNote: { paddingBottom: space.sm } });
 
 /** A target is above 0, and blank means none. */
 function useTargetReader(): <Value extends number>(
@@ -58,12 +62,12 @@ export function BudgetCard({ targets }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card title={t('settings.budget.title')}>
-      <BudgetField targets={targets} period="day" />
+<Column gap="xs"><BudgetField targets={targets} period="day" />
       <Row top gap="md">
         <BudgetField targets={targets} period="week" />
         <BudgetField targets={targets} period="month" />
       </Row>
-      <Text variant="note">{t('settings.budget.note')}</Text>
+      <Text variant="note">{t('settings.budget.note')}</Text></Column>
     </Card>
   );
 }
@@ -102,15 +106,14 @@ function GoalField({ targets, nutrient }: Props & { nutrient: Nutrient }): React
 export function GoalsCard({ targets }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card title={t('settings.goals.title')}>
+    <Card title={t('settings.goals.title')} style={styles.endsInNote}><Column gap="xs">
       <Row top gap="md">
         <GoalField targets={targets} nutrient="kcal" />
         <GoalField targets={targets} nutrient="protein" />
       </Row>
       <Row top gap="md">
         <GoalField targets={targets} nutrient="carbs" />
-        <GoalField targets={targets} nutrient="fat" />
-      </Row>
+        <GoalField targets={targets} nutrient="fat" /></Row></Column>
     </Card>
   );
 }
