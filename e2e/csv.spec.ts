@@ -15,7 +15,13 @@ test('a file is previewed, imported once, exported, and undone after a reload', 
   await page.goto('/settings/data');
   await chooseCsv(page, sample('diary-excel-de.csv'), 'old.csv');
   const preview = page.getByRole('dialog');
-  for (const text of ['$11.91', '4 entries · Dec 13 – Dec 14, 2026', '1,507 kcal', '1 entry has no price', 'amounts in €']) {
+  for (const text of [
+    '$11.91',
+    '4 entries · Dec 13 – Dec 14, 2026',
+    '1,507 kcal',
+    '1 entry has no price',
+    'amounts in €',
+  ]) {
     await expect(preview).toContainText(text);
   }
   await button(page, 'Import').dblclick();
@@ -56,7 +62,9 @@ test('the preview asks what a file leaves open, and names what it cannot read', 
 
 test('a price list becomes products, and Undo takes them away', async ({ page }) => {
   await importCsv(page, sample('products.csv'));
-  expect(await exported(page, 'Export products')).toContain("Rolled oats,,'042100005264,1,kg,3.49,USD,Valley Foods");
+  expect(await exported(page, 'Export products')).toContain(
+    "Rolled oats,,'042100005264,1,kg,3.49,USD,Valley Foods",
+  );
   await button(page, 'Undo').click();
   await expect(page.getByTestId('import-result')).toBeHidden();
   expect(await exported(page, 'Export products')).not.toContain('oats');

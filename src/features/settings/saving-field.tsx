@@ -20,12 +20,19 @@ interface Props<Value> extends Omit<FieldProps, 'value' | 'onChangeText' | 'erro
 const BLANK_LINE = '\u00a0';
 
 /** A setting with no Save button. It is saved on Enter, and on leaving the field, the tab or the app. */
-export function SavingField<Value>({ stored, show, read, save, hint = BLANK_LINE, ...field }: Props<Value>): ReactNode {
+export function SavingField<Value>({
+  stored,
+  show,
+  read,
+  save,
+  hint = BLANK_LINE,
+  ...field
+}: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const { store } = useServices();
   const storedText = show(stored);
   const [text, setText] = useState(storedText);
-  const [status, setStatus] = useState<'saved' | { error: string } | null>(null);
+  const [status, setStatus] = useState<{ savedText?: string; error?: string }>({});
   // Enter and the blur after it can arrive before the next render, and must save once.
   const unsaved = useRef<string | null>(null);
   useEffect(() => {
@@ -50,7 +57,7 @@ export function SavingField<Value>({ stored, show, read, save, hint = BLANK_LINE
     }
     if (unsaved.current !== null) return false;
     setText(show(parsed.value));
-    setStatus('saved');
+    setStatus({ savedText: show(parsed.value) });
     AccessibilityInfo.announceForAccessibility(t('settings.saved'));
     return true;
   }
@@ -67,7 +74,7 @@ export function SavingField<Value>({ stored, show, read, save, hint = BLANK_LINE
       return () => {
         leavingApp.remove();
         leave();
-        setStatus((last) => (last === 'saved' ? null : last));
+        setStatus(({ error }) => ({ error }));
       };
     }, []),
   );
@@ -76,12 +83,12 @@ export function SavingField<Value>({ stored, show, read, save, hint = BLANK_LINE
     <Field
       {...field}
       value={text}
-      error={status === 'saved' ? null : status?.error}
-      hint={status === 'saved' ? `✓ ${t('settings.saved')}` : hint}
+      error={status.error}
+      hint={status.savedText === text ? `✓ ${t('settings.saved')}` : hint}
       onChangeText={(typed) => {
         unsaved.current = typed;
         setText(typed);
-        setStatus(null);
+        setStatus({});
       }}
       onBlur={() => void commit()}
       onSubmitEditing={async () => {

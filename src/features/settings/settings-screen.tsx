@@ -4,6 +4,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EraseRow } from '@/components/backup/erase-row';
+import { useLastBackupText } from '@/components/backup/use-last-backup';
 import { TabPage } from '@/components/navigation/tab-page';
 import { useGo } from '@/components/navigation/use-go';
 import { useRead } from '@/components/store/use-read';
@@ -37,6 +39,7 @@ function LinkRow({ to, icon, note }: LinkProps): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const lastBackup = useLastBackupText();
   const targets = useRead(loadTargets);
   return (
     <TabPage>
@@ -46,10 +49,13 @@ export function SettingsScreen(): ReactNode {
           <GoalsCard targets={targets} />
           <DisplayCard />
           <Card rows>
-            <LinkRow to="Data" icon={Database} note={t('settings.dataNote')} />
+            <LinkRow to="Data" icon={Database} note={[t('settings.dataNote'), lastBackup].join('\n')} />
             {hasWidgets && <LinkRow to="Widgets" icon={LayoutGrid} />}
             <LinkRow to="Privacy" icon={ShieldCheck} />
             <LinkRow to="About" icon={Info} />
+          </Card>
+          <Card rows>
+            <EraseRow />
           </Card>
         </>
       )}

@@ -62,12 +62,14 @@ export function BudgetCard({ targets }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card title={t('settings.budget.title')}>
-<Column gap="xs"><BudgetField targets={targets} period="day" />
-      <Row top gap="md">
-        <BudgetField targets={targets} period="week" />
-        <BudgetField targets={targets} period="month" />
-      </Row>
-      <Text variant="note">{t('settings.budget.note')}</Text></Column>
+      <Column gap="xs">
+        <BudgetField targets={targets} period="day" />
+        <Row top gap="md">
+          <BudgetField targets={targets} period="week" />
+          <BudgetField targets={targets} period="month" />
+        </Row>
+        <Text variant="note">{t('settings.budget.note')}</Text>
+      </Column>
     </Card>
   );
 }
@@ -106,14 +108,17 @@ function GoalField({ targets, nutrient }: Props & { nutrient: Nutrient }): React
 export function GoalsCard({ targets }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card title={t('settings.goals.title')} style={styles.endsInNote}><Column gap="xs">
-      <Row top gap="md">
-        <GoalField targets={targets} nutrient="kcal" />
-        <GoalField targets={targets} nutrient="protein" />
-      </Row>
-      <Row top gap="md">
-        <GoalField targets={targets} nutrient="carbs" />
-        <GoalField targets={targets} nutrient="fat" /></Row></Column>
+    <Card title={t('settings.goals.title')} style={styles.endsInNote}>
+      <Column gap="xs">
+        <Row top gap="md">
+          <GoalField targets={targets} nutrient="kcal" />
+          <GoalField targets={targets} nutrient="protein" />
+        </Row>
+        <Row top gap="md">
+          <GoalField targets={targets} nutrient="carbs" />
+          <GoalField targets={targets} nutrient="fat" />
+        </Row>
+      </Column>
     </Card>
   );
 }
