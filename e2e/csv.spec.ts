@@ -20,7 +20,7 @@ test('a file is previewed, imported once, exported, and undone after a reload', 
     '4 entries · Dec 13 – Dec 14, 2026',
     '1,507 kcal',
     '1 entry has no price',
-    'amounts in €',
+    'prices in €',
   ]) {
     await expect(preview).toContainText(text);
   }

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { DayKey } from '@/domain/days/day';
 import type { ImportRow } from '@/store/db/schema/imports';
 import { Button } from '@/ui/button';
@@ -11,6 +12,10 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useGo } from '../navigation/use-go';
 import { useUndoImport } from './use-undo-import';
+
+const SETTLE_MS = 400;
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
 
 export interface Imported {
   /** Null where nothing was new. */
@@ -34,6 +39,12 @@ export function ImportResult({
   const { t } = useTranslation();
   const go = useGo();
   const { error, undo } = useUndoImport(onClose);
+  // These buttons can appear right under the finger that pressed Import, and its second tap must not undo that.
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Card>
       <Row top gap="md">
@@ -48,7 +59,7 @@ export function ImportResult({
         </Column>
       </Row>
       <Notice tone="danger" text={error} />
-      <Row>
+      <Row style={!isSettled && styles.untouchable}>
         <Button
           grow
           kind="tonal"

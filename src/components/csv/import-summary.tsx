@@ -57,6 +57,7 @@ export const ImportSummary = memo(function ImportSummary({ preview }: { preview:
     knownEntries: entries.length - preview.fresh.entries,
     knownProducts: products.length - preview.fresh.products,
     planned: entries.filter(({ planned }) => planned).length,
+    lacking: entries.filter(({ nutrients }) => Object.values(nutrients).includes(null)).length,
     notFood,
     ...adjusted,
   };

@@ -10,7 +10,8 @@ import { accept, refuse, type Parsed } from '@/domain/numbers/parsed';
 import { fromKcal, toKcal, type Nutrient } from '@/domain/nutrition/nutrients';
 import { setBudget, setGoal } from '@/store/settings/targets';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field-row';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { SavingField } from './saving-field';
@@ -19,6 +20,7 @@ interface Props {
   readonly targets: TargetHistory;
 }
 
+const PAIR = [120, 120];
 const MAX_GOAL_KCAL = 20_000;
 const MAX_GOAL_GRAMS = 2000;
 
@@ -49,7 +51,6 @@ function BudgetField({ targets, period }: Props & { period: BudgetPeriod }): Rea
       keypad="decimal"
       suffix={currency.symbol}
       large={period === 'day'}
-      grow={period !== 'day'}
       stored={budgetOn(targets, useToday(), period)}
       show={(amount) => moneyField(amount, marks, currency)}
       read={(text) => readTarget(parseMoney(text, marks, currency))}
@@ -64,10 +65,10 @@ export function BudgetCard({ targets }: Props): ReactNode {
     <Card title={t('settings.budget.title')}>
       <Column gap="xs">
         <BudgetField targets={targets} period="day" />
-        <Row top gap="md">
+        <FieldRow widths={PAIR}>
           <BudgetField targets={targets} period="week" />
           <BudgetField targets={targets} period="month" />
-        </Row>
+        </FieldRow>
         <Text variant="note">{t('settings.budget.note')}</Text>
       </Column>
     </Card>
@@ -83,7 +84,6 @@ function GoalField({ targets, nutrient }: Props & { nutrient: Nutrient }): React
   const max = isEnergy ? MAX_GOAL_KCAL : MAX_GOAL_GRAMS;
   return (
     <SavingField
-      grow
       label={t(`settings.goals.${nutrient}`)}
       placeholder={t('settings.none')}
       keypad="decimal"
@@ -110,14 +110,14 @@ export function GoalsCard({ targets }: Props): ReactNode {
   return (
     <Card title={t('settings.goals.title')} style={styles.endsInNote}>
       <Column gap="xs">
-        <Row top gap="md">
+        <FieldRow widths={PAIR}>
           <GoalField targets={targets} nutrient="kcal" />
           <GoalField targets={targets} nutrient="protein" />
-        </Row>
-        <Row top gap="md">
+        </FieldRow>
+        <FieldRow widths={PAIR}>
           <GoalField targets={targets} nutrient="carbs" />
           <GoalField targets={targets} nutrient="fat" />
-        </Row>
+        </FieldRow>
       </Column>
     </Card>
   );
