@@ -55,7 +55,7 @@ const browserOnlyGlobals = [
 const banned = (names, message) => names.map((name) => ({ name, message }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', 'generated', '.expo', 'test-results', 'playwright-report'] },
+  { ignores: ['dist', 'bin', 'ios', 'android', 'generated', '.expo', 'test-results', 'playwright-report'] },
   expo,
   {
     // tsc and the layer check resolve every import already, many times faster.
