@@ -10,6 +10,7 @@ import { ReadProvider } from '@/components/store/use-read';
 import { TodayProvider } from '@/components/store/use-today';
 import { ThemeProvider } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
+import { BackgroundWork } from './background-work';
 import { CrashScreen } from './crash-screen';
 import { Navigator } from './navigation/navigator';
 import { StartupGate } from './startup/startup-gate';
@@ -22,6 +23,7 @@ function OpenDiary(): ReactNode {
           <PreferencesProvider>
             <ToastProvider>
               <Navigator />
+              <BackgroundWork />
             </ToastProvider>
           </PreferencesProvider>
         </TodayProvider>

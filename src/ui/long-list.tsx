@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LIST_END } from './screen';
 import { makeStyles } from './theme';
@@ -14,6 +14,8 @@ interface Props<Item> {
   readonly footer?: ReactElement;
   /** For a list in a sheet, which is a card already. */
   readonly bare?: boolean;
+  /** The list goes back to its top when this changes, as a search's text does. */
+  readonly resetKey?: string;
   readonly onEndReached?: () => void;
 }
 
@@ -39,11 +41,17 @@ export function LongList<Item>({
   header,
   footer,
   bare,
+  resetKey,
   onEndReached,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => {
+    if (resetKey !== undefined) void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
   return (
     <LegendList
+      ref={list}
       data={items}
       extraData={renderItem}
       keyExtractor={keyOf}

@@ -42,7 +42,11 @@ export function Screen({
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={aboveTabBar ? 0 : -bottom}
+      style={styles.ground}
+    >
       <View
         role="main"
         style={[

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidKeyboardHeight } from './android-keyboard';
 import { ShownContext } from './auto-focus';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -20,6 +21,9 @@ interface Props {
   readonly tall?: boolean;
   readonly children?: ReactNode;
 }
+
+/** Hides a sheet from screen readers while another lies over it. */
+const CoverContext = createContext<(isCovered: boolean) => void>(() => {});
 
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
@@ -47,18 +51,32 @@ export function Sheet({ title, subtitle, onClose, footer, tall, children }: Prop
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useAndroidKeyboardHeight();
   const [shown, setShown] = useState(false);
+  const [isCovered, setCovered] = useState(false);
+  const coverSheetBelow = use(CoverContext);
+  useEffect(() => {
+    coverSheetBelow(true);
+    return () => coverSheetBelow(false);
+  }, [coverSheetBelow]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'ios'}
+        keyboardVerticalOffset={-Math.max(0, insets.bottom - space.lg)}
+        style={styles.scrim}
+      >
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
@@ -70,7 +88,10 @@ export function Sheet({ title, subtitle, onClose, footer, tall, children }: Prop
           style={[
             styles.sheet,
             tall && styles.tall,
-            { marginTop: insets.top + space.xl, paddingBottom: Math.max(insets.bottom, space.lg) },
+            {
+              marginTop: insets.top + space.xl,
+              paddingBottom: Math.max(insets.bottom, space.lg) + keyboardHeight,
+            },
           ]}
         >
           <Row top style={styles.header}>
@@ -82,16 +103,18 @@ export function Sheet({ title, subtitle, onClose, footer, tall, children }: Prop
             </Column>
             <IconButton icon={X} tone="quiet" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ShownContext value={shown}>
-            {tall ? (
-              <View style={[styles.content, styles.tall]}>{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
-            {footer ? <Column style={styles.footer}>{footer}</Column> : null}
-          </ShownContext>
+          <CoverContext value={setCovered}>
+            <ShownContext value={shown}>
+              {tall ? (
+                <View style={[styles.content, styles.tall]}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+            </ShownContext>
+          </CoverContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

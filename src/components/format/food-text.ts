@@ -3,7 +3,7 @@ import { quantityOf } from '@/domain/amounts/quantity';
 import { exactCostOf } from '@/domain/food/cost';
 import { nutrientBasis, type Food } from '@/domain/food/food';
 import { roundToMinor } from '@/domain/money/money';
-import type { Formatter } from './formatter';
+import { dotted, type Formatter } from './formatter';
 
 /** "$0.80 per 100 g" or "$0.25 each". It is derived for display and never stored. */
 export function unitPriceText(food: Food, format: Formatter, t: TFunction): string | null {
@@ -27,4 +27,12 @@ export function packPriceText(
     price: format.money(priceMinor / priceDivisor),
     amount: format.quantity(pack),
   });
+}
+
+/** Both, as a sheet's subtitle. A pot has only its own cost. */
+export function priceLine(food: Food, format: Formatter, t: TFunction): string {
+  return dotted(
+    packPriceText(food, format, t),
+    food.priceDivisor === undefined && unitPriceText(food, format, t),
+  );
 }

@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 import { countField, countRatio } from '@/domain/amounts/count';
-import { isNamed, portionName, type Measure, type NamedMeasure } from '@/domain/amounts/measures';
+import {
+  isNamed,
+  namedMeasure,
+  portionName,
+  type Measure,
+  type NamedMeasure,
+} from '@/domain/amounts/measures';
 import type { Quantity } from '@/domain/amounts/quantity';
 import { addDays, utcDateOf, type DayKey, type DayRange } from '@/domain/days/day';
 import { maxPrice, type Currency } from '@/domain/money/money';
@@ -160,6 +166,8 @@ export function createFormatter({
     measure: (measure, count = 2) =>
       isNamed(measure) ? portionName(measure) : t(`measures.${MEASURE_KEYS[measure]}`, { count }),
     quantity({ count, measure }) {
+      // An imported amount may have no unit.
+      if (measure === namedMeasure('')) return countField(count, marks);
       const value = approximate(countRatio(count));
       // A portion's name is the user's own word, whose plural is not known.
       const times = isNamed(measure) && value > 1 ? ' ×' : '';

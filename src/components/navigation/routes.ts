@@ -34,6 +34,7 @@ export type StackParams = {
   FillPlan: { from: string; to: string };
   Trip: ({ id?: string } & ReceivesProduct) | undefined;
   Trips: undefined;
+  ShopScan: ReceivesProduct | undefined;
   MissingFigures: { from: string; to: string; lacking: string };
   Data: undefined;
   Widgets: undefined;

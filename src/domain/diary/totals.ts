@@ -1,6 +1,7 @@
+import type { DayKey } from '../days/day';
 import { minor, type Minor } from '../money/money';
-import { perNutrient, type PerNutrient } from '../nutrition/nutrients';
-import type { Helping } from './entry';
+import { NUTRIENTS, perNutrient, type PerNutrient } from '../nutrition/nutrients';
+import type { Entry, Helping } from './entry';
 
 /** A sum that remembers what it could not count. */
 export interface Totals {
@@ -19,6 +20,10 @@ export function lacksPrice({ costMinor, food }: Helping): boolean {
   return costMinor === null || food?.priceIsPartial === true;
 }
 
+export function lacksNutrient({ nutrients, food }: Helping): boolean {
+  return NUTRIENTS.some((nutrient) => nutrients[nutrient] === null) || food?.nutrientsArePartial === true;
+}
+
 export function totalsOf(helpings: readonly Helping[]): Totals {
   const sum = (valueOf: (helping: Helping) => number | null): number =>
     helpings.reduce((total, helping) => total + (valueOf(helping) ?? 0), 0);
@@ -33,4 +38,9 @@ export function totalsOf(helpings: readonly Helping[]): Totals {
       count(({ nutrients, food }) => nutrients[nutrient] === null || food?.nutrientsArePartial === true),
     ),
   };
+}
+
+/** A day ahead adds up its plan. Once its day has come, a planned entry counts only when it is marked as eaten. */
+export function countedOn(entries: readonly Entry[], today: DayKey): Entry[] {
+  return entries.filter(({ planned, day }) => !planned || day > today);
 }

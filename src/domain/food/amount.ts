@@ -39,7 +39,9 @@ function gramsPer(food: Measurable, unit: Unit): Ratio | null {
 /** How much there is to eat in one package, in the food's unit. */
 export function packageAmount(food: Measurable): Ratio | null {
   const asSold = food.pack && amountOf(food, food.pack);
-  return asSold && food.yieldMilli !== undefined ? times(asSold, milliRatio(food.yieldMilli)) : asSold;
+  // Four chicken breasts are still four once they are cooked.
+  if (!asSold || food.yieldMilli === undefined || food.pack?.measure === 'pc') return asSold;
+  return times(asSold, milliRatio(food.yieldMilli));
 }
 
 function sizeOf(food: Measurable, measure: Measure): Ratio | null {

@@ -7,6 +7,9 @@ export interface OwnFood extends FoodChoice<FoodRef> {
   readonly isRegular: boolean;
   /** When it was last logged, as an ISO instant. */
   readonly lastUsedAt: string | null;
+  /** For a product: what tells that a built-in food is this one. */
+  readonly builtInId?: string | null;
+  readonly barcode?: string | null;
   /** For a batch: how many of its servings are neither eaten, planned nor thrown away. */
   readonly servingsLeft?: number;
 }

@@ -1,6 +1,134 @@
-import type { ReactNode } from 'react';
-import { TabPage } from '@/components/navigation/tab-page';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackupReminder } from '@/components/backup/backup-reminder';
+import { useBrowsableDays, useLinkedDay } from '@/components/diary/use-browsable-days';
+import { Page } from '@/components/navigation/page';
+import type { ScreenProps, SectionParams } from '@/components/navigation/routes';
+import { useGo } from '@/components/navigation/use-go';
+import { useServices } from '@/components/store/services';
+import { useToday } from '@/components/store/use-today';
+import type { DayKey } from '@/domain/days/day';
+import type { Entry } from '@/domain/diary/entry';
+import { mealAt, MEALS, type Meal } from '@/domain/diary/meal';
+import { countedOn } from '@/domain/diary/totals';
+import { Button } from '@/ui/button';
+import { lazyPart } from '@/ui/lazy-part';
+import { BudgetPrompt } from './budget-prompt';
+import { DayHeader } from './day-header';
+import type { OpenSheet } from './day-sheet';
+import { DaySummary } from './day-summary';
+import { LogBar, type LogWay } from './log-bar';
+import { MealCard } from './meal-card';
+import { useDay, type DayView } from './use-day';
+import { WaitingPlan } from './waiting-plan';
 
-export function DayScreen(): ReactNode {
-  return <TabPage />;
+export const DaySheet = lazyPart(async () => (await import('./day-sheet')).DaySheet);
+
+interface ContentProps {
+  readonly view: DayView;
+  readonly today: DayKey;
+  readonly onSheet: (sheet: OpenSheet) => void;
+}
+
+function DayContent({
+  view: { day, entries, targets, streak, habits },
+  today,
+  onSheet,
+}: ContentProps): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  const counted = countedOn(entries, today);
+  const waiting = entries.filter((entry) => !counted.includes(entry));
+  const askBudget = (): void => onSheet({ kind: 'budget' });
+  const add = useCallback((meal: Meal) => go.to('AddEntry', { day, meal }), [go, day]);
+  const openEntry = useCallback((entry: Entry) => onSheet({ kind: 'entry', entry }), [onSheet]);
+  const openMeal = useCallback(
+    (meal: Meal) => onSheet({ kind: 'meal', meal, entries: entries.filter((entry) => entry.meal === meal) }),
+    [onSheet, entries],
+  );
+  return (
+    <>
+      <DaySummary
+        day={day}
+        today={today}
+        entries={counted}
+        targets={targets}
+        streak={streak}
+        onSetBudget={askBudget}
+      />
+      {day === today && targets.budgets.length === 0 && <BudgetPrompt onSetBudget={askBudget} />}
+      {waiting.length > 0 && <WaitingPlan entries={waiting} />}
+      {MEALS.map((meal) => (
+        <MealCard
+          key={meal}
+          day={day}
+          today={today}
+          meal={meal}
+          dayEntries={entries}
+          habits={habits}
+          onAdd={add}
+          onOptions={openMeal}
+          onEntry={openEntry}
+        />
+      ))}
+      {entries.length > 0 && (
+        <Button
+          kind="plain"
+          icon={Copy}
+          label={t('diary.copy.openDay')}
+          onPress={() => onSheet({ kind: 'copyDay', day, entries })}
+        />
+      )}
+      {day === today && <BackupReminder />}
+    </>
+  );
+}
+
+export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode {
+  const go = useGo();
+  const navigation = useNavigation<NavigationProp<SectionParams, 'Day'>>();
+  const { clock } = useServices();
+  const today = useToday();
+  const range = useBrowsableDays();
+  const linkedDay = useLinkedDay(params?.day);
+  const day = linkedDay ?? today;
+  const view = useDay(day, today);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+
+  // Today has no date in its route, so that it rolls over at midnight.
+  const showDay = (next: DayKey): void => navigation.setParams({ day: next === today ? undefined : next });
+  const isImpossible = params?.day !== undefined && linkedDay === null;
+  useEffect(() => {
+    if (isImpossible) navigation.setParams({ day: undefined });
+  }, [isImpossible, navigation]);
+
+  const log = useCallback(
+    (way: LogWay) => {
+      const slot = { day, meal: mealAt(clock.now()) };
+      if (way === 'quickAdd') setSheet({ kind: 'quickAdd', slot });
+      else go.to('AddEntry', { ...slot, tab: way });
+    },
+    [day, clock, go],
+  );
+
+  return (
+    <Page
+      aboveTabBar
+      header={
+        <DayHeader
+          day={day}
+          today={today}
+          range={range}
+          onDay={showDay}
+          onCalendar={() => setSheet({ kind: 'calendar', day })}
+        />
+      }
+      footer={<LogBar onLog={log} />}
+    >
+      {view && <DayContent view={view} today={today} onSheet={setSheet} />}
+      {sheet && <DaySheet sheet={sheet} onDay={showDay} onClose={() => setSheet(null)} />}
+    </Page>
+  );
 }

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import Constants from 'expo-constants';
+import { LINK_SCHEME } from '../../../widgets/identity';
 import { SECTION_ROUTES, STACK_ROUTES } from '../routes/all';
 import type { Route } from '../routes/route';
 
@@ -14,7 +14,7 @@ const pathsOf = (routes: readonly Route[]): Record<string, string> =>
 const TODAY = '/day';
 
 export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: [`${String(Constants.expoConfig?.scheme)}://`],
+  prefixes: [`${LINK_SCHEME}://`],
   config: {
     // A screen opened by a link has the tabs beneath it, so Back leads somewhere.
     initialRouteName: 'Tabs',

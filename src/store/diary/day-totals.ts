@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DayKey, DayRange } from '@/domain/days/day';
 import type { Totals } from '@/domain/diary/totals';
 import type { Minor } from '@/domain/money/money';
@@ -18,12 +18,15 @@ const NUTRIENT_SUMS = sql.raw(
   ).join(', '),
 );
 
-/** What was eaten on each day that has an eaten entry, oldest first. */
-export async function loadDayTotals(db: Db, { from, to }: DayRange): Promise<DayTotals[]> {
+async function totalsByDay(
+  db: Db,
+  days: RawBuilder<unknown>,
+  order: RawBuilder<unknown>,
+): Promise<DayTotals[]> {
   const { rows } = await sql<TotalsRow>`
     SELECT day, count(*) AS entries, coalesce(sum(costMinor), 0) AS costMinor, count(costMinor) AS priced,
       sum(costMinor IS NULL OR costIsPartial) AS unpriced, ${NUTRIENT_SUMS}
-    FROM entry WHERE day BETWEEN ${from} AND ${to} AND planned = 0 GROUP BY day ORDER BY day`.execute(db);
+    FROM entry WHERE ${days} AND planned = 0 GROUP BY day ORDER BY ${order}`.execute(db);
   return rows.map((row) => ({
     day: row.day,
     entries: row.entries,
@@ -33,4 +36,14 @@ export async function loadDayTotals(db: Db, { from, to }: DayRange): Promise<Day
     nutrients: perNutrient((nutrient) => row[nutrient]),
     unknown: perNutrient((nutrient) => row[`${nutrient}Unknown`]),
   }));
+}
+
+/** What was eaten on each day that has an eaten entry, oldest first. */
+export function loadDayTotals(db: Db, { from, to }: DayRange): Promise<DayTotals[]> {
+  return totalsByDay(db, sql`day BETWEEN ${from} AND ${to}`, sql`day`);
+}
+
+/** The same for the latest days, newest first. */
+export function loadLatestDayTotals(db: Db, limit: number): Promise<DayTotals[]> {
+  return totalsByDay(db, sql`TRUE`, sql`day DESC LIMIT ${limit}`);
 }

@@ -66,17 +66,23 @@ export async function logHelpings(tx: Tx, helpings: readonly (Helping & Slot)[])
   return changeEntries(tx, { before: [], after });
 }
 
+export function logInSlot(tx: Tx, { day, meal }: Slot, helpings: readonly Helping[]): Promise<EntryChange> {
+  return logHelpings(
+    tx,
+    helpings.map((helping) => ({ ...helping, day, meal })),
+  );
+}
+
 export async function logFood(
   tx: Tx,
   slot: Slot,
   choice: FoodChoice,
   quantity: Quantity,
-  eatingOut: boolean = false,
 ): Promise<EntryChange> {
   const helping = helpingOf(choice.food, quantity, await adoptFood(tx, choice));
   if (helping === null)
     throw new RangeError(`${choice.food.name} cannot be measured in ${quantity.measure}.`);
-  return logHelpings(tx, [{ ...helping, day: slot.day, meal: slot.meal, eatingOut }]);
+  return logInSlot(tx, slot, [helping]);
 }
 
 export async function deleteEntries(tx: Tx, ids: readonly string[]): Promise<EntryChange> {

@@ -66,6 +66,7 @@ export const DIARY_SCHEMA = [
   `CREATE INDEX entryByDay ON entry (
     day, planned, meal, eatingOut, costMinor, costIsPartial, kcal, protein, carbs, fat, nutrientsArePartial
   )`,
+  `CREATE INDEX entryByName ON entry (name, day, planned, costMinor)`,
   `CREATE INDEX entryByProduct ON entry (productId, day) WHERE productId IS NOT NULL`,
   `CREATE INDEX entryByRecipe ON entry (recipeId, loggedAt) WHERE recipeId IS NOT NULL`,
   `CREATE INDEX entryByBatch ON entry (batchId, planned, amountMilli) WHERE batchId IS NOT NULL`,

@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EntryRow } from '@/components/diary/entry-row';
+import { totalsNote } from '@/components/diary/helping-text';
+import { useEntryAct } from '@/components/diary/use-entry-change';
+import { useFormat } from '@/components/format/use-format';
+import type { DayKey } from '@/domain/days/day';
+import type { Entry } from '@/domain/diary/entry';
+import type { Meal } from '@/domain/diary/meal';
+import { countedOn, totalsOf } from '@/domain/diary/totals';
+import { suggestionsFor, type Habits } from '@/domain/suggestions/suggestions';
+import { markEaten } from '@/store/diary/entry-commands';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { SuggestionChips } from './suggestion-chips';
+
+interface Props {
+  readonly day: DayKey;
+  readonly today: DayKey;
+  readonly meal: Meal;
+  readonly dayEntries: readonly Entry[];
+  readonly habits: Habits | undefined;
+  readonly onAdd: (meal: Meal) => void;
+  readonly onOptions: (meal: Meal) => void;
+  readonly onEntry: (entry: Entry) => void;
+}
+
+const styles = StyleSheet.create({
+  header: { marginRight: -space.sm },
+  title: { flex: 1 },
+  empty: { paddingBottom: space.sm },
+});
+
+export const MealCard = memo(function MealCard({
+  day,
+  today,
+  meal,
+  dayEntries,
+  habits,
+  onAdd,
+  onOptions,
+  onEntry,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const act = useEntryAct();
+  const name = t(`common.meals.${meal}`);
+  const entries = dayEntries.filter((entry) => entry.meal === meal);
+  const totals = totalsOf(countedOn(entries, today));
+  const waiting = entries.length - totals.entries;
+  const suggestions = habits ? suggestionsFor(meal, entries, habits) : [];
+  const note = totalsNote(totals, format, t);
+  const eatAll = (): void =>
+    act(meal + day, t('diary.markedEaten', { count: waiting }), (tx) =>
+      markEaten(
+        tx,
+        entries.map(({ id }) => id),
+      ),
+    );
+  return (
+    <Card rows testID={`meal-${meal}`}>
+      <Row gap="none" style={styles.header}>
+        <View style={styles.title}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {name}
+          </Text>
+          {note !== '' && <Text variant="note">{note}</Text>}
+        </View>
+        {totals.entries > 0 && (
+          <Text variant="heading" testID={`subtotal-${meal}`}>
+            {format.money(totals.costMinor)}
+          </Text>
+        )}
+        {entries.length > 0 && (
+          <IconButton
+            icon={Ellipsis}
+            tone="quiet"
+            label={t('diary.mealOptions', { meal: name })}
+            onPress={() => onOptions(meal)}
+          />
+        )}
+        <IconButton tonal icon={Plus} label={t(`diary.addTo.${meal}`)} onPress={() => onAdd(meal)} />
+      </Row>
+      {entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} onOpen={onEntry} />
+      ))}
+      {waiting > 1 && (
+        <Row>
+          <Chip icon={Check} label={t('diary.markMealEaten', { meal: name })} onPress={eatAll} />
+        </Row>
+      )}
+      {suggestions.length > 0 && waiting === 0 && (
+        <SuggestionChips slot={{ day, meal }} suggestions={suggestions} />
+      )}
+      {entries.length + suggestions.length === 0 && (
+        <Text variant="note" style={styles.empty}>
+          {t('diary.nothingLogged')}
+        </Text>
+      )}
+    </Card>
+  );
+});

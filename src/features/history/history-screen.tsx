@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabPage } from '@/components/navigation/tab-page';
+import { Field } from '@/ui/field';
+import { DayList } from './day-list';
+import { FoodHistory } from './food-history';
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  return (
+    <TabPage scroll={false}>
+      <Field
+        hideLabel
+        keypad="search"
+        label={t('diary.history.search')}
+        placeholder={t('diary.history.placeholder')}
+        value={search}
+        onChangeText={setSearch}
+      />
+      {search.trim() === '' ? <DayList /> : <FoodHistory search={search} />}
+    </TabPage>
+  );
+}
