@@ -96,8 +96,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   }
 
   const [first] = rows;
-  const isSettled =
-    loaded !== undefined && !builtIn.loading && (first !== undefined || !builtIn.loading);
+  const isSettled = loaded !== undefined && !builtIn.loading && (first !== undefined || !builtIn.loading);
   function enter(): void {
     if (query.words === '') return;
     // Built-in rows may still be those of an earlier text, so only one of the user's own is taken at once.
