@@ -11,7 +11,8 @@ export function calmed(text: string): string {
     const lower = word.toLowerCase();
     const before = text.slice(Math.max(0, at - 2), at);
     const isEnding = /\d$/.test(before) || (/\p{L}['’]$/u.test(before) && word.length <= 2);
-    return isEnding || (at > 0 && SMALL_WORDS.test(lower)) ? lower : capitalised(lower);
+    if (isEnding || (at > 0 && SMALL_WORDS.test(lower))) return lower;
+    return /^mc.{3}/.test(lower) ? `Mc${capitalised(lower.slice(2))}` : capitalised(lower);
   });
 }
 

@@ -19,11 +19,13 @@ export interface EverydayFood {
   readonly allWords: readonly string[];
 }
 
-/** English names stay searchable in every language. */
+/** English names stay searchable in every language, and "Rice, white, dry" answers to plain "rice" too. */
 export function searchableNames(
   ...languages: readonly FoodNames[]
 ): Pick<EverydayFood, 'names' | 'allWords'> {
-  const texts = new Set(languages.flatMap(({ name, otherNames }) => [name, ...otherNames]));
+  const texts = new Set(
+    languages.flatMap(({ name, otherNames }) => [name, name.split(',')[0] ?? name, ...otherNames]),
+  );
   const names = [...texts].map(wordsOf);
   return { names, allWords: names.flat() };
 }
@@ -42,6 +44,8 @@ export function translatedFood(food: Food, name: string, portionNames: ReadonlyM
 const FOR_A_STAPLE = 0.06;
 // "cooked spaghetti" has one word of the name and one of another name.
 const FOR_MIXING_NAMES = -0.05;
+// Of two equal matches, the one whose shown name has the words is the less surprising.
+const FOR_THE_SHOWN_NAME = 0.03;
 
 /** The list's own order settles ties, so it has the likelier food first. */
 export function matchEverydayFoods(
@@ -56,6 +60,7 @@ export function matchEverydayFoods(
       const match = matchOf(words);
       if (match && match.score > best.score && (best.supposesTypo || !match.supposesTypo)) best = match;
     }
-    return nudged(best, isStaple ? FOR_A_STAPLE : 0);
+    const isShown = matchOf(names[0] ?? [])?.supposesTypo === best.supposesTypo;
+    return nudged(best, (isStaple ? FOR_A_STAPLE : 0) + (isShown ? FOR_THE_SHOWN_NAME : 0));
   });
 }

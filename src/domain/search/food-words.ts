@@ -41,6 +41,7 @@ export const NEVER_TYPOS: ReadonlySet<string> = new Set(
 export const FILLERS: ReadonlySet<string> = new Set(
   listed(`
     a an and the of with in on my some slice slices piece pieces glass bowl cup mug can tin bottle handful
+    packet pack bag serving portion scoop
     und mit ein eine de du des d l la le au aux et un une con y el del al
   `),
 );
@@ -48,7 +49,7 @@ export const FILLERS: ReadonlySet<string> = new Set(
 /** Nor these, but a name that has one comes first: "frozen mango" is mango, and "frozen yogurt" is itself. */
 export const DETAILS: ReadonlySet<string> = new Set(
   listed(`
-    fresh frozen raw ripe organic homemade plain regular large medium small big
+    fresh frozen raw ripe organic homemade plain regular large medium small
     sliced chopped diced grated shredded peeled boneless skinless salted unsalted unsweetened
   `),
 );

@@ -10,7 +10,7 @@ const MAX_TERMS = 12;
 export const FIT = {
   same: 1,
   number: 0.98,
-  synonym: 0.9,
+  synonym: 0.85,
   prefix: 0.6,
   inside: 0.5,
   slip: 0.45,
@@ -26,11 +26,12 @@ export interface Term {
   readonly mayBeMistyped: boolean;
 }
 
-function termOf(word: string, role: Term['role'], minTypoLength: number): Term {
+function termOf(word: string, role: Term['role'], joined: readonly string[], minTypoLength: number): Term {
   const numbers = otherNumbersOf(word);
-  const synonyms = [word, ...numbers]
-    .flatMap(synonymsOf)
-    .flatMap((other) => [other, ...otherNumbersOf(other)]);
+  const synonyms = [...[word, ...numbers].flatMap(synonymsOf), ...joined].flatMap((other) => [
+    other,
+    ...otherNumbersOf(other),
+  ]);
   const forms = new Map([
     ...synonyms.map((form) => [form, FIT.synonym] as const),
     ...numbers.map((form) => [form, FIT.number] as const),
@@ -52,7 +53,15 @@ function roleOf(word: string): Term['role'] {
 export function termsOf(query: string, minTypoLength: number): Term[] {
   const words = [...new Set(wordsOf(query.slice(0, MAX_QUERY_LENGTH)))].slice(0, MAX_TERMS);
   const noneRequired = words.every((word) => roleOf(word) !== 'required');
-  return words.map((word) => termOf(word, noneRequired ? 'required' : roleOf(word), minTypoLength));
+  // "almond milk" is also sold as "Almondmilk". Short words would join into others: "ra" and "men".
+  const joins = words.map((word, at) => {
+    const next = words[at + 1] ?? '';
+    return word.length >= 3 && next.length >= 3 ? [word + next] : [];
+  });
+  return words.map((word, at) => {
+    const joined = [...(joins[at - 1] ?? []), ...(joins[at] ?? [])];
+    return termOf(word, noneRequired ? 'required' : roleOf(word), joined, minTypoLength);
+  });
 }
 
 export function fitOf({ word: typed, forms, mayBeMistyped }: Term, word: string): number {

@@ -11,6 +11,7 @@ export type Matcher = (words: readonly string[]) => Match | null;
 // How well the words fit counts most, up to 1. These are added to it.
 const FOR_SAYING_LITTLE_ELSE = 0.3;
 const FOR_EACH_DETAIL = 0.25;
+const FOR_THE_TYPED_ORDER = 0.07;
 const FOR_STARTING_WITH_A_TERM = 0.04;
 
 /** Scores names, given as their words. It remembers each word's fit, since names share most words. */
@@ -23,6 +24,8 @@ export function matcherFor(terms: readonly Term[]): Matcher {
     let covered = 0;
     let supposesTypo = false;
     let leads = false;
+    let inOrder = true;
+    let lastAt = -1;
     for (const { term, fits } of known) {
       let best = 0;
       let bestAt = -1;
@@ -45,9 +48,13 @@ export function matcherFor(terms: readonly Term[]): Matcher {
       if (term.role === 'detail') score += FOR_EACH_DETAIL;
       covered++;
       leads ||= bestAt === 0;
+      inOrder &&= bestAt >= lastAt;
+      lastAt = bestAt;
     }
     score += FOR_SAYING_LITTLE_ELSE * Math.min(1, covered / words.length);
-    return { score: leads ? score + FOR_STARTING_WITH_A_TERM : score, supposesTypo };
+    if (inOrder) score += FOR_THE_TYPED_ORDER;
+    if (leads) score += FOR_STARTING_WITH_A_TERM;
+    return { score, supposesTypo };
   };
 }
 

@@ -14,9 +14,11 @@ export function wordsOf(text: string): string[] {
 const ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/(..[^s])[sx]$/, '$1'],
   [/(..(?:[sxzoln]|[cs]h))es$/, '$1'],
-  [/(..)ies$/, '$1y'],
+  [/(..)ies?$/, '$1y'],
+  [/(...o)e$/, '$1'],
   [/(.(?:l|[eo]a))ves$/, '$1f'],
   [/(...(?:e|el))n$/, '$1'],
+  [/^(ge...+(?:t|en))e[nrs]?$/, '$1'],
   [/(..[^s])$/, '$1s'],
   [/(.(?:[sxzo]|[cs]h))$/, '$1es'],
   [/(.[^aeiou])y$/, '$1ies'],

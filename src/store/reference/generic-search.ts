@@ -14,6 +14,10 @@ const MAX_EVERYDAY = 15;
 const MAX_OTHERS = 8;
 const FOR_OBSCURITY = -0.3;
 
+/** Baby foods have the words of most meals in their names, so they are shown only when asked for. */
+export const BABY_FOOD_OBSCURITY = 1;
+const FOR_BABIES = /^(?:bab[yi]|infant|toddler|child|formula|gerber|similac|enfamil)/;
+
 export type GenericMeasures = Pick<Food, 'serving' | 'portions' | 'pieceGramsMilli' | 'densityMilli'>;
 
 function foodOf(row: GenericRow): Food {
@@ -32,9 +36,9 @@ async function matchAllOfSr28(open: OpenList, terms: readonly Term[]): Promise<F
     return rows;
   });
   const matchOf = matcherFor(terms);
-  return ranked(candidates, ({ name, obscurity }) =>
-    nudged(matchOf(wordsOf(name)), obscurity * FOR_OBSCURITY),
-  );
+  const wantsBabyFood = terms.some(({ word }) => FOR_BABIES.test(word));
+  const fitting = candidates.filter(({ obscurity }) => wantsBabyFood || obscurity < BABY_FOOD_OBSCURITY);
+  return ranked(fitting, ({ name, obscurity }) => nudged(matchOf(wordsOf(name)), obscurity * FOR_OBSCURITY));
 }
 
 /** Everyday foods, and then the rest of SR28. A typo is supposed only where nothing fits as typed. */

@@ -6,8 +6,9 @@ import type { ListedFood, ListedPortion } from './everyday-list';
 import { densityOf, kitchenMeasure, milliOf } from './kitchen-measures';
 import type { Sr28Food } from './sr28';
 
-// What a pack of 12 would hold 12 of. A slice or a clove is only part of the thing that is bought.
-const WHOLE_THINGS = /^(?:medium|large|small|breast|fillet|link|patty|bar|pot|block|can|bottle|packet)$/;
+// What a pack of 12 would hold 12 of. A tea bag is a mug, but a slice or a clove is only part of what is bought.
+const WHOLE_THINGS =
+  /^(?:medium|large|small|breast|fillet|link|patty|bar|pot|block|can|bottle|packet|mug|shot)$/;
 
 function sr28Nutrients(sr28: ReadonlyMap<string, Sr28Food>, id: string): Nutrients {
   const food = sr28.get(id);
@@ -51,7 +52,7 @@ export function everydayFoodOf(
   const per100g = sr28Nutrients(sr28, listed.sr28Id);
   const yieldShare = listed.cookedFrom
     ? cookingYield(sr28Nutrients(sr28, listed.cookedFrom), per100g)
-    : listed.drainedShare;
+    : listed.statedYield;
 
   return {
     name: listed.name,

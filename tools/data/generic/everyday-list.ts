@@ -21,8 +21,8 @@ export interface ListedFood extends FoodNames {
   readonly unit: 'g' | 'ml';
   /** The SR28 id of the raw or dry food that it is cooked from. */
   readonly cookedFrom: string | null;
-  /** The share of a can that is left after draining. */
-  readonly drainedShare: number | null;
+  /** Where SR28 cannot tell: what is left of a can after draining, or what a gram of coffee brews. */
+  readonly statedYield: number | null;
 }
 
 function rowsOf(file: string): string[][] {
@@ -44,16 +44,16 @@ function portionOf(text: string): ListedPortion {
 
 export function readEverydayList(): ListedFood[] {
   return rowsOf('foods.txt').map(([id = '', name = '', otherNames = '', portions = '', note = '']) => {
-    const [kind, value = ''] = note.split(' ');
+    const notes = new Map(itemsOf(note).map((item) => item.split(' ') as [string, string?]));
     return {
       sr28Id: id.replace('*', ''),
       isStaple: id.endsWith('*'),
       name,
       otherNames: itemsOf(otherNames),
       portions: itemsOf(portions).map(portionOf),
-      unit: kind === 'ml' ? 'ml' : 'g',
-      cookedFrom: kind === 'from' ? value : null,
-      drainedShare: kind === 'drained' ? Number(value) : null,
+      unit: notes.has('ml') ? 'ml' : 'g',
+      cookedFrom: notes.get('from') ?? null,
+      statedYield: notes.has('yield') ? Number(notes.get('yield')) : null,
     };
   });
 }

@@ -2,17 +2,18 @@ import { namedMeasure } from '@/domain/amounts/measures';
 import { quantityOf } from '@/domain/amounts/quantity';
 import type { NamedPortion } from '@/domain/food/food';
 import { MAX_NAME_LENGTH } from '@/domain/text/name';
-import type { GenericMeasures } from '@/store/reference/generic-search';
+import { BABY_FOOD_OBSCURITY, type GenericMeasures } from '@/store/reference/generic-search';
 import { calmed, capitalised } from '../readable-text';
 import { densityOf, milliOf } from './kitchen-measures';
 import type { Sr28Food } from './sr28';
 
 // Words that tell a cook nothing.
 const PLAINER: readonly (readonly [RegExp, string])[] = [
+  [/^Alcoholic beverage, distilled/, 'Spirits'],
   [/^(?:Beverages|Alcoholic beverages?|Crustaceans|Mollusks|Snacks|Spices|Leavening agents), /i, ''],
   [/^Cereals ready-to-eat/, 'Cereal'],
   [
-    /, (?:broilers? or fryers|all grades|all classes|mixed species|mature seeds|variety meats and by-products)/g,
+    /, (?:broilers? or fryers|all grades|imported|all classes|mixed species|mature seeds|variety meats and by-products)/g,
     '',
   ],
   [/separable lean/g, 'lean'],
@@ -21,7 +22,7 @@ const PLAINER: readonly (readonly [RegExp, string])[] = [
   [/ ?\(includes USDA commodity[^)]*\)/gi, ''],
   [/\s+/g, ' '],
 ];
-const BRAND = /\b[A-Z][A-Z'&.-]{2,}(?: [A-Z][A-Z'&.-]+)*(?![a-z])/g;
+const BRAND = /\b(?:Mc)?[A-Z][A-Z'&.-]{2,}(?: [A-Z][A-Z'&.-]+)*(?![a-z])/g;
 
 /** The description, within a name's length. It loses its middle, since its end says raw or cooked. */
 export function nameOf({ description }: Sr28Food): string {
@@ -34,15 +35,17 @@ export function nameOf({ description }: Sr28Food): string {
   return `${start} … ${end}`;
 }
 
-// Baby foods, Alaska Native foods, restaurant foods and fast foods.
-const OBSCURE_GROUPS: Record<string, number> = { '0300': 0.7, '3500': 0.5, '3600': 0.15, '2100': 0.1 };
+const BABY_FOODS = '0300';
+// Alaska Native foods, restaurant foods and fast foods.
+const OBSCURE_GROUPS: Record<string, number> = { '3500': 0.5, '3600': 0.15, '2100': 0.1 };
 
 export function obscurityOf({ group, description }: Sr28Food): number {
+  if (group === BABY_FOODS) return BABY_FOOD_OBSCURITY;
   const isBranded = description.search(BRAND) >= 0;
   const isVariant = /with salt|unprepared|imported|low sodium|dehydrated|industrial|by-products/i.test(
     description,
   );
-  return Math.min(1, (OBSCURE_GROUPS[group] ?? 0) + (isBranded ? 0.25 : 0) + (isVariant ? 0.15 : 0));
+  return (OBSCURE_GROUPS[group] ?? 0) + (isBranded ? 0.25 : 0) + (isVariant ? 0.15 : 0);
 }
 
 const SPELLED: Record<string, string> = { tablespoon: 'tbsp', teaspoon: 'tsp', fl: 'floz', cups: 'cup' };
