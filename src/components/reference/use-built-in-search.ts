@@ -14,6 +14,8 @@ export interface BuiltInMatches {
   readonly branded: Rows;
   /** Some rows are still those of an earlier text. */
   readonly loading: boolean;
+  /** The generic rows are. They never wait for the list of products. */
+  readonly genericLoading: boolean;
 }
 
 const NO_ROWS: Rows = [];
@@ -61,5 +63,8 @@ export function useBuiltInSearch(text: string): BuiltInMatches {
   const [generic, genericLoading] = useLatestRows(searchAllGeneric, text.trim());
   const [branded, brandedLoading] = useLatestRows(searchAllBranded, text.trim());
   const loading = genericLoading || brandedLoading;
-  return useMemo(() => ({ generic, branded, loading }), [generic, branded, loading]);
+  return useMemo(
+    () => ({ generic, branded, loading, genericLoading }),
+    [generic, branded, loading, genericLoading],
+  );
 }

@@ -44,7 +44,7 @@ function portionOf(text: string): ListedPortion {
 
 export function readEverydayList(): ListedFood[] {
   return rowsOf('foods.txt').map(([id = '', name = '', otherNames = '', portions = '', note = '']) => {
-    const notes = new Map(itemsOf(note).map((item) => item.split(' ') as [string, string?]));
+    const notes = new Map(itemsOf(note).map((item) => item.split(' ') as [string, string | undefined]));
     return {
       sr28Id: id.replace('*', ''),
       isStaple: id.endsWith('*'),
