@@ -1,11 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Entry } from '@/domain/diary/entry';
 import type { Product } from '@/domain/food/product';
 import type { Price } from '@/domain/prices/price';
 import { priceDraft, problemOf, readPriceDraft } from '@/domain/prices/price-draft';
 import { parseShopName } from '@/domain/shopping/shop-name';
-import { recordPrices } from '@/store/prices/price-commands';
+import type { Tx } from '@/store/db/store';
+import { addPrice, undoAddPrice } from '@/store/prices/add-price';
 import { correctPrice, deletePrice, restorePrice } from '@/store/prices/price-corrections';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
@@ -19,6 +21,7 @@ import { useFormat } from '../format/use-format';
 import { MendOffers } from '../products/mend-offers';
 import { useToday } from '../store/use-today';
 import { useSave, useUndoToast } from '../store/use-write';
+import { DayChip } from './day-chip';
 import { PriceFields } from './price-fields';
 import { ShopChoice } from './shop-choice';
 
@@ -26,11 +29,13 @@ interface Props {
   readonly product: Product;
   /** A price to correct or delete. Without it, a new one is added. */
   readonly price?: Price;
+  /** The unpriced entry that the price is typed for. It is priced along with it. */
+  readonly entry?: Entry;
   readonly onClose: () => void;
 }
 
 /** Typing a price and pressing Enter is all it takes. The rest is optional. */
-export function PriceSheet({ product, price: recorded, onClose }: Props): ReactNode {
+export function PriceSheet({ product, price: recorded, entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -40,7 +45,7 @@ export function PriceSheet({ product, price: recorded, onClose }: Props): ReactN
   const [draft, setDraft] = useState(() =>
     priceDraft(recorded ?? { ...food, isOffer: false }, food.unit, format),
   );
-  const [day] = useState(recorded?.day ?? today);
+  const [day, setDay] = useState(recorded?.day ?? today);
   const [shopName, setShopName] = useState(recorded?.shop ?? '');
   const [onlySeen, setOnlySeen] = useState(recorded?.kind === 'seen');
   const [tried, setTried] = useState(false);
@@ -61,20 +66,22 @@ export function PriceSheet({ product, price: recorded, onClose }: Props): ReactN
       day,
       kind,
     } as const;
-    save(
-      async (tx) =>
-        recorded
-          ? correctPrice(tx, { ...typed, id: recorded.id }).then(() => [])
-          : recordPrices(tx, [{ ...typed, productId: product.id }]),
-      ([addedId]) => {
-        if (food.priceMinor === null && !onlySeen) setMending(true);
-        else onClose();
-        undoToast(t('shopping.price.saved', { price: format.money(price.value) }), async (tx) => {
-          if (recorded) await correctPrice(tx, recorded);
-          else if (addedId) await deletePrice(tx, addedId);
-        });
-      },
-    );
+    const saved = (undo: (tx: Tx) => Promise<void>): void => {
+      if (food.priceMinor === null && !onlySeen) setMending(true);
+      else onClose();
+      undoToast(t('shopping.price.saved', { price: format.money(price.value) }), undo);
+    };
+    if (recorded) {
+      save(
+        (tx) => correctPrice(tx, { ...typed, id: recorded.id }),
+        () => saved((tx) => correctPrice(tx, recorded)),
+      );
+    } else {
+      save(
+        (tx) => addPrice(tx, { ...typed, productId: product.id }, entry?.id),
+        (added) => saved((tx) => undoAddPrice(tx, added)),
+      );
+    }
   }
 
   function remove(id: string): void {
@@ -124,6 +131,7 @@ export function PriceSheet({ product, price: recorded, onClose }: Props): ReactN
               selected={onlySeen}
               onPress={() => setOnlySeen(!onlySeen)}
             />
+            <DayChip value={day} onChange={setDay} />
           </>
         )}
       </PriceFields>

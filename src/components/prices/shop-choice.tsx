@@ -16,7 +16,7 @@ interface Props {
   /** The shop's name, or blank for none. */
   readonly value: string;
   readonly onChange: (name: string) => void;
-  readonly onSubmit: () => void;
+  readonly onSubmit?: () => void;
 }
 
 /** An optional shop: one of those used lately, or a name. */

@@ -1,12 +1,13 @@
 import { daysBetween, type DayKey } from '../days/day';
+import type { Food } from '../food/food';
 import { soldAmount, type Conversions } from '../stock/as-sold';
-import type { Price } from './price';
+import type { Price, PriceTag } from './price';
 
 /** Shops change their offers weekly. */
 const OFFER_DAYS = 7;
 
 /** What the shelf most likely says today: the latest of these prices, passing over offers that have run out. */
-export function shelfPrice(food: Conversions, oldestFirst: readonly Price[], today: DayKey): Price | null {
+function shelfPrice(food: Conversions, oldestFirst: readonly Price[], today: DayKey): Price | null {
   const usable = oldestFirst.filter(({ pack }) => soldAmount(food, pack) !== null);
   const standing = usable.findLast(({ isOffer, day }) => !isOffer || daysBetween(day, today) < OFFER_DAYS);
   return standing ?? usable.at(-1) ?? null;
@@ -28,4 +29,19 @@ export function shelfPricesByShop(
     if (shop !== null && price !== null) byShop.set(shop, price);
   }
   return byShop;
+}
+
+/** What a product is likely to cost. */
+export interface ExpectedPrices {
+  /** Last paid or typed, wherever that was. */
+  readonly usualPrice: PriceTag | null;
+  readonly shopPrices: ReadonlyMap<string, PriceTag>;
+}
+
+export function expectedPrices(food: Food, oldestFirst: readonly Price[], today: DayKey): ExpectedPrices {
+  const paidOrTyped = oldestFirst.filter(({ kind }) => kind !== 'seen');
+  return {
+    usualPrice: food.priceMinor === null ? null : shelfPrice(food, paidOrTyped, today),
+    shopPrices: shelfPricesByShop(food, oldestFirst, today),
+  };
 }

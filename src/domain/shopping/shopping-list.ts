@@ -1,7 +1,7 @@
 import { quantityOf, roundToMilli, type Milli } from '../amounts/quantity';
 import type { Product } from '../food/product';
 import type { Minor } from '../money/money';
-import type { PriceTag } from '../prices/price';
+import type { ExpectedPrices } from '../prices/shelf-price';
 import { CRUMB_MILLI } from '../stock/as-sold';
 import { amountToBuy } from './amount-to-buy';
 import type { Need } from './needs';
@@ -22,15 +22,12 @@ export interface ListItem {
 export const UNTOUCHED: ListItem = { extraPacks: 0, quantity: null, ticked: false, correction: null };
 
 /** All that is known about something that may belong on the list. */
-export interface Wanted extends ListItem, Need {
+export interface Wanted extends ListItem, Need, ExpectedPrices {
   /** The product's id, or the item's own where it is only text. */
   readonly key: string;
   readonly name: string;
   readonly product: Product | null;
   readonly atHomeMilli: Milli;
-  /** Last paid or typed, wherever that was. */
-  readonly usualPrice: PriceTag | null;
-  readonly shopPrices: ReadonlyMap<string, PriceTag>;
 }
 
 export interface ListLine extends Wanted, Purchase {
@@ -55,8 +52,13 @@ export interface ShoppingList extends BasketTotal {
   readonly shops: readonly ShopTotal[];
 }
 
-function shortMilliOf({ plannedMilli, atHomeMilli }: Wanted): number {
+export function shortMilliOf({ plannedMilli, atHomeMilli }: Wanted): number {
   return plannedMilli - atHomeMilli;
+}
+
+/** Whether the plan needs more than is at home. */
+export function isShort(wanted: Wanted): boolean {
+  return shortMilliOf(wanted) > CRUMB_MILLI;
 }
 
 function lineAt(wanted: Wanted, shop: string | null): ListLine {
@@ -94,9 +96,7 @@ function elsewhere(wanted: Wanted, line: ListLine): Wanted {
 
 /** What the plan needs less what is at home, plus what was added by hand, at the prices of `shop`. */
 export function shoppingList(candidates: readonly Wanted[], shop: string | null): ShoppingList {
-  const wanted = candidates.filter(
-    (item) => item.quantity !== null || item.extraPacks > 0 || shortMilliOf(item) > CRUMB_MILLI,
-  );
+  const wanted = candidates.filter((item) => item.quantity !== null || item.extraPacks > 0 || isShort(item));
   const lines = wanted.map((item) => lineAt(item, shop));
   const shops = [...new Set(wanted.flatMap(({ shopPrices }) => [...shopPrices.keys()]))].map((name) => {
     const there =

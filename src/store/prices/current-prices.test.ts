@@ -4,10 +4,12 @@ import { buy, packs } from '@test/support/shopping';
 import { testStore } from '@test/support/test-store';
 import { quantityOf } from '@/domain/amounts/quantity';
 import { undoEntryChange } from '../diary/entry-commands';
+import { loadEntriesById } from '../diary/entry-queries';
 import { loadProduct } from '../products/product-queries';
 import { loadShops } from '../shopping/shops';
 import { loadTrips } from '../shopping/trip-queries';
 import { markUsedUp, setAmountLeft, throwAway } from '../stock/stock-commands';
+import { addPrice, undoAddPrice } from './add-price';
 import { loadCurrentPrices } from './current-prices';
 import { recordPrices, recordTypedPrice } from './price-commands';
 import { correctPrice, deletePrice, restorePrice } from './price-corrections';
@@ -124,6 +126,22 @@ describe('an offer', () => {
 });
 
 describe('a recorded price', () => {
+  test('prices the entry that it was typed for and no other, until it is undone', async () => {
+    const kale = await addProduct(store, { priceMinor: null });
+    const ids = [
+      (await logProduct(store, kale, grams(100))).id,
+      (await logProduct(store, kale, grams(50))).id,
+    ];
+    const costs = async () =>
+      (await store.read((db) => loadEntriesById(db, ids))).map(({ costMinor }) => costMinor);
+    const added = await store.write((tx) =>
+      addPrice(tx, { productId: kale.id, priceMinor: 300, pack: grams(200) }, ids[0]),
+    );
+    expect(await costs()).toEqual([150, null]);
+    await store.write((tx) => undoAddPrice(tx, added));
+    expect([await costs(), await eat(100, kale)]).toEqual([[null, null], null]);
+  });
+
   test('is corrected together with the trip it was paid on', async () => {
     await buy(store, pasta, { quantity: packs(2), priceMinor: 4200, shop: 'Valley' });
     const paid = (await history()).at(-1);

@@ -2,7 +2,9 @@ import type { Minor } from '@/domain/money/money';
 import type { Trip } from '@/domain/shopping/purchase';
 import type { ListItemRow } from '../db/schema/shopping';
 import type { Tx } from '../db/store';
+import { undoEntryChange, type EntryChange } from '../diary/entry-commands';
 import { recordPrices } from '../prices/price-commands';
+import { priceEntriesOf } from './first-prices';
 import { chooseForList, NO_CORRECTION, restoreItems } from './list-commands';
 import { loadShoppingList } from './list-queries';
 import { deleteTrip, saveTrip } from './trip-commands';
@@ -14,6 +16,7 @@ export interface FinishedShopping {
   readonly items: readonly ListItemRow[];
   readonly seenPriceIds: readonly string[];
   readonly shopBefore: string | null;
+  readonly pricedEntries: EntryChange;
 }
 
 /**
@@ -23,6 +26,7 @@ export interface FinishedShopping {
 export async function finishShopping(
   tx: Tx,
   { shop, receiptMinor }: Pick<Trip, 'shop' | 'receiptMinor'>,
+  priceEntriesFor: readonly string[] = [],
 ): Promise<FinishedShopping | null> {
   const { db, today } = tx;
   const list = await loadShoppingList(db, today);
@@ -51,10 +55,12 @@ export async function finishShopping(
     items,
     seenPriceIds,
     shopBefore: list.shop,
+    pricedEntries: await priceEntriesOf(tx, priceEntriesFor),
   };
 }
 
 export async function undoFinishShopping(tx: Tx, finished: FinishedShopping): Promise<void> {
+  await undoEntryChange(tx, finished.pricedEntries);
   await deleteTrip(tx, finished.tripId);
   await tx.db.deleteFrom('price').where('id', 'in', finished.seenPriceIds).execute();
   await restoreItems(tx, finished.items);

@@ -1,4 +1,5 @@
 import { countOf, countRatio } from '@/domain/amounts/count';
+import { quantityOf } from '@/domain/amounts/quantity';
 import { approximate } from '@/domain/numbers/ratio';
 import type { Purchase } from '@/domain/shopping/purchase';
 import type { ListLine } from '@/domain/shopping/shopping-list';
@@ -6,6 +7,7 @@ import { flag, newId } from '../db/columns';
 import type { ListItemRow } from '../db/schema/shopping';
 import type { Tx } from '../db/store';
 import { packPriceColumns } from '../prices/pack-columns';
+import { setAmountLeft } from '../stock/stock-commands';
 import { loadListChoices, loadShoppingList, type ListChoices } from './list-queries';
 import { shopIdOf } from './shops';
 
@@ -64,19 +66,23 @@ export async function tickLine(
   }));
 }
 
+export async function tickAll(tx: Tx, lines: readonly ListLine[]): Promise<void> {
+  for (const line of lines) await tickLine(tx, line, true);
+}
+
 /** Ticks a scanned product, and adds it first where the list lacks it. Scanning its second package changes nothing. */
 export async function putInBasket(tx: Tx, productId: string): Promise<ListLine> {
   const line = (await loadShoppingList(tx.db, tx.today)).lines.find(({ key }) => key === productId);
   if (line) {
     await tickLine(tx, line, true);
-    return line;
+    return { ...line, ticked: true };
   }
   await addProductToList(tx, productId);
   return putInBasket(tx, productId);
 }
 
 /** Saves a line's sheet. Only what differs from the line is fixed; the rest goes on following the plan and the shop. */
-export async function editLine(tx: Tx, line: ListLine, edited: Purchase, ticked: boolean): Promise<void> {
+export async function editLine(tx: Tx, line: ListLine, edited: Purchase): Promise<void> {
   const differs = (read: (purchase: Purchase) => unknown): boolean =>
     JSON.stringify(read(line)) !== JSON.stringify(read(edited));
   const quantity = { count: edited.quantity.count, measure: edited.quantity.measure };
@@ -87,12 +93,26 @@ export async function editLine(tx: Tx, line: ListLine, edited: Purchase, ticked:
     }),
     ...(differs(packPriceColumns) && packPriceColumns(edited)),
   }));
-  await tickLine(tx, { ...line, quantity }, ticked);
+  await tickLine(tx, { ...line, quantity }, line.ticked);
 }
 
 /** Forgets all that was done to a line. What the plan needs stays on the list. `restoreItems` takes it back. */
 export async function removeLine({ db }: Tx, key: string): Promise<ListItemRow[]> {
   return db.deleteFrom('listItem').where('id', '=', key).returningAll().execute();
+}
+
+/** "I have enough at home": the stock becomes what the plan needs, and so the line leaves the list. */
+export async function coverAtHome(
+  tx: Tx,
+  { key, product, plannedMilli }: ListLine,
+): Promise<{ rows: ListItemRow[]; correctionId: string }> {
+  if (product === null) throw new RangeError('Only a product can be at home.');
+  const correctionId = await setAmountLeft(
+    tx,
+    product.id,
+    quantityOf(plannedMilli / 1000, product.food.unit),
+  );
+  return { rows: await removeLine(tx, key), correctionId };
 }
 
 export async function restoreItems(tx: Tx, rows: readonly ListItemRow[]): Promise<void> {

@@ -1,6 +1,9 @@
 import { milli } from '@/domain/amounts/quantity';
 import { addDays, DAYS_AHEAD, type DayKey, type DayRange } from '@/domain/days/day';
-import { shelfPrice, shelfPricesByShop } from '@/domain/prices/shelf-price';
+import { expectedPrices } from '@/domain/prices/shelf-price';
+import type { Product } from '@/domain/food/product';
+import { amountToBuy } from '@/domain/shopping/amount-to-buy';
+import type { Purchase } from '@/domain/shopping/purchase';
 import { needOf, plannedUses } from '@/domain/shopping/needs';
 import {
   shoppingList,
@@ -9,7 +12,7 @@ import {
   type ShoppingList,
   type Wanted,
 } from '@/domain/shopping/shopping-list';
-import { foldText } from '@/domain/text/fold';
+import { byName } from '@/domain/shopping/by-name';
 import type { ListItemRow } from '../db/schema/shopping';
 import type { Db } from '../db/store';
 import { loadEntries } from '../diary/entry-queries';
@@ -95,8 +98,7 @@ export async function loadShoppingList(db: Db, today: DayKey): Promise<StoredLis
   const ofProducts = products.map((product): Wanted => {
     const { id, food } = product;
     const [row] = items.get(id) ?? [];
-    const known = prices.get(id) ?? [];
-    const paidOrTyped = known.filter(({ kind }) => kind !== 'seen');
+
     return {
       key: id,
       name: food.name,
@@ -104,8 +106,7 @@ export async function loadShoppingList(db: Db, today: DayKey): Promise<StoredLis
       ...(row ? itemOfRow(row) : UNTOUCHED),
       ...needOf(product, uses.get(id) ?? []),
       atHomeMilli: stock.get(id) ?? milli(0),
-      usualPrice: food.priceMinor === null ? null : shelfPrice(food, paidOrTyped, today),
-      shopPrices: shelfPricesByShop(food, known, today),
+      ...expectedPrices(food, prices.get(id) ?? [], today),
     };
   });
   const ofText = (items.get(null) ?? []).map((row): Wanted => ({
@@ -119,12 +120,32 @@ export async function loadShoppingList(db: Db, today: DayKey): Promise<StoredLis
     usualPrice: null,
     shopPrices: new Map(),
   }));
-  const wanted = [...ofProducts, ...ofText].sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
+  const wanted = [...ofProducts, ...ofText].sort(byName);
   const [first, last] = [covered[0], covered.at(-1)];
   return {
     ...shoppingList(wanted, choices.shop),
     ...choices,
     covers: first && last ? { from: first.day, to: last.day } : null,
     lastPlannedDay: plan.at(-1)?.day ?? null,
+  };
+}
+
+/** One package of a product, at what this shop last asked for it, or else at its usual price. */
+export async function loadLikelyPurchase(
+  db: Db,
+  product: Product,
+  shop: string,
+  day: DayKey,
+): Promise<Purchase> {
+  const { id, food } = product;
+  const { usualPrice, shopPrices } = expectedPrices(food, await loadLatestPrices(db, [id]), day);
+  const { pack, priceMinor, isOffer } = shopPrices.get(shop) ?? usualPrice ?? { ...food, isOffer: false };
+  return {
+    productId: id,
+    name: food.name,
+    quantity: amountToBuy(product, pack, 0, 1),
+    pack,
+    priceMinor,
+    isOffer,
   };
 }

@@ -3,7 +3,7 @@ import type { DayRange } from '@/domain/days/day';
 import { minor, type Minor } from '@/domain/money/money';
 import type { Db } from '../db/store';
 import { loadPantry } from '../stock/pantry';
-import { loadTrips } from './trip-queries';
+import { loadTrips, type TripSummary } from './trip-queries';
 
 /** A sum of money, and how many things it leaves out for want of a price. */
 export interface MoneySum {
@@ -28,6 +28,13 @@ export function sumOfMoney(amounts: readonly (Minor | null)[]): MoneySum {
   };
 }
 
+export function paidOn(trips: readonly TripSummary[]): MoneySum {
+  return {
+    totalMinor: sumOfMoney(trips.map(({ paidMinor }) => paidMinor)).totalMinor,
+    unpriced: trips.reduce((sum, { unpriced }) => sum + unpriced, 0),
+  };
+}
+
 /** Null for someone who has never recorded a purchase. */
 export async function loadShopMoney(db: Db, range: DayRange): Promise<ShopMoney | null> {
   if (!(await db.selectFrom('trip').select('id').limit(1).executeTakeFirst())) return null;
@@ -40,10 +47,7 @@ export async function loadShopMoney(db: Db, range: DayRange): Promise<ShopMoney 
   ]);
   return {
     trips: trips.length,
-    paid: {
-      totalMinor: sumOfMoney(trips.map(({ paidMinor }) => paidMinor)).totalMinor,
-      unpriced: trips.reduce((sum, { unpriced }) => sum + unpriced, 0),
-    },
+    paid: paidOn(trips),
     thrownAway: sumOfMoney(thrown.rows.map(({ costMinor }) => costMinor)),
     atHome: sumOfMoney(pantry.map(({ worthMinor }) => worthMinor)),
   };

@@ -11,10 +11,12 @@ import { recordPrices } from '../prices/price-commands';
 import { loadPriceHistory } from '../prices/price-queries';
 import { setAmountLeft, throwAway } from '../stock/stock-commands';
 import { finishShopping, undoFinishShopping } from './finish-shopping';
+import { loadFirstPrices } from './first-prices';
 import {
   addProductToList,
   addTextToList,
   chooseForList,
+  coverAtHome,
   editLine,
   putInBasket,
   tickLine,
@@ -44,9 +46,9 @@ const tick = async (name, ticked = true) => {
   const line = await lineOf(name);
   await store.write((tx) => tickLine(tx, line, ticked));
 };
-const edit = async (name, changes, ticked) => {
+const edit = async (name, changes) => {
   const line = await lineOf(name);
-  await store.write((tx) => editLine(tx, line, { ...line, ...changes }, ticked));
+  await store.write((tx) => editLine(tx, line, { ...line, ...changes }));
 };
 const see = (product, shop, priceMinor, more) =>
   store.write((tx) =>
@@ -142,6 +144,33 @@ describe('in the shop', () => {
     expect(await summary()).toEqual([]);
   });
 
+  test('having enough at home takes a line off the list', async () => {
+    await plan(rice, grams(900));
+    const line = await lineOf('Rice');
+    await store.write((tx) => coverAtHome(tx, line));
+    expect([await summary(), await atHome(store, rice)]).toEqual([[], 900]);
+  });
+
+  test('a first price paid can price earlier entries, and Undo unprices them', async () => {
+    const kale = await addProduct(store, { name: 'Kale', pack: null, priceMinor: null });
+    await logProduct(store, kale, grams(100));
+    await store.write((tx) => putInBasket(tx, kale.id));
+    await edit('Kale', { priceMinor: 300, pack: grams(200) });
+    const first = await store.read((db) => loadFirstPrices(db, [kale.id, rice.id]));
+    expect(first).toEqual({ productIds: [kale.id], entries: 1 });
+    const finished = await store.write((tx) =>
+      finishShopping(tx, { shop: null, receiptMinor: null }, first.productIds),
+    );
+    expect(await store.read((db) => loadDayTotals(db, JANUARY))).toMatchObject([
+      { costMinor: 150, unpriced: 0 },
+    ]);
+    expect(await atHome(store, kale)).toBe(200);
+    await store.write((tx) => undoFinishShopping(tx, finished));
+    expect(await store.read((db) => loadDayTotals(db, JANUARY))).toMatchObject([
+      { costMinor: 0, unpriced: 1 },
+    ]);
+  });
+
   test('a scan adds and ticks a product once', async () => {
     await store.write((tx) => putInBasket(tx, rice.id));
     await store.write((tx) => putInBasket(tx, rice.id));
@@ -152,8 +181,9 @@ describe('in the shop', () => {
     const oats = await addProduct(store, { name: 'Oats', priceMinor: 200 });
     await plan(rice, grams(900));
     await plan(oats, grams(100));
-    await edit('Rice', { priceMinor: 135 }, true);
-    await edit('Oats', { priceMinor: 260 }, false);
+    await edit('Rice', { priceMinor: 135 });
+    await tick('Rice');
+    await edit('Oats', { priceMinor: 260 });
     const state = async () => ({
       list: await list(),
       trips: await store.read((db) => loadTrips(db)),

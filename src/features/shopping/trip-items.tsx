@@ -1,0 +1,111 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/format/formatter';
+import { useFormat } from '@/components/format/use-format';
+import { ProductPicker } from '@/components/prices/product-picker';
+import { useRead } from '@/components/store/use-read';
+import { basketTotal, paidFor } from '@/domain/shopping/purchase';
+import { loadProducts } from '@/store/products/product-queries';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { lazyPart } from '@/ui/lazy-part';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { PurchaseSheet } from './purchase-sheet';
+import { boughtText, paidText } from './purchase-text';
+import type { TripItems } from './use-trip-items';
+
+const ProductScanner = lazyPart(
+  async () => (await import('@/components/scanner/product-scanner')).ProductScanner,
+);
+
+/** What was bought on a trip, and the ways to add to it. */
+export function TripItemsCard({ items }: { items: TripItems }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { purchases, open } = items;
+  const [adding, setAdding] = useState<'search' | 'scan' | null>(null);
+  const products = useRead(
+    loadProducts,
+    purchases.flatMap(({ productId }) => productId ?? []),
+  );
+
+  const itemSheet = open && (
+    <PurchaseSheet
+      purchase={open.purchase}
+      product={open.product}
+      onSave={items.settle}
+      onClose={() => items.edit(null)}
+    >
+      {open.index < purchases.length && (
+        <Button kind="plain" label={t('shopping.item.remove')} onPress={() => items.settle(null)} />
+      )}
+    </PurchaseSheet>
+  );
+  const total = purchases.length > 0 && format.money(basketTotal(purchases).totalMinor);
+  return (
+    <>
+      <Card title={t('shopping.trip.bought')} aside={total && <Text variant="heading">{total}</Text>}>
+        {purchases.length > 0 && (
+          <Column gap="none">
+            {purchases.map((purchase, index) => {
+              const product = products?.find(({ id }) => id === purchase.productId) ?? null;
+              const paid = paidText(purchase, format, t);
+              return (
+                <ListRow
+                  key={index}
+                  testID="trip-item"
+                  title={purchase.name}
+                  note={dotted(
+                    boughtText(purchase, product?.food, format, t),
+                    purchase.isOffer && t('shopping.price.offerTag'),
+                  )}
+                  value={paidFor(purchase) === null ? <Tag label={paid} /> : paid}
+                  onPress={() => items.edit({ index, purchase, product })}
+                />
+              );
+            })}
+          </Column>
+        )}
+        <Row>
+          <Button
+            grow
+            kind="tonal"
+            icon={Plus}
+            label={t('shopping.list.addItem')}
+            onPress={() => setAdding('search')}
+          />
+          <Button
+            grow
+            kind="tonal"
+            icon={ScanBarcode}
+            label={t(adding === 'scan' ? 'shopping.trip.stopScanning' : 'shopping.list.scan')}
+            onPress={() => setAdding(adding === 'scan' ? null : 'scan')}
+          />
+        </Row>
+        {adding === 'scan' && (
+          <ProductScanner returnTo="Trip" paused={open !== null} onProduct={items.addProduct} />
+        )}
+      </Card>
+      {adding === 'search' ? (
+        <Sheet
+          tall
+          title={t('shopping.list.addItem')}
+          subtitle={total ? dotted(t('shopping.trip.items', { count: purchases.length }), total) : undefined}
+          onClose={() => setAdding(null)}
+          footer={<Button label={t('common.done')} onPress={() => setAdding(null)} />}
+        >
+          <ProductPicker key={purchases.length} onPick={items.addProduct} onText={items.addText} />
+          {itemSheet}
+        </Sheet>
+      ) : (
+        itemSheet
+      )}
+    </>
+  );
+}
