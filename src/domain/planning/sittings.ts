@@ -1,0 +1,56 @@
+import type { Entry, Helping } from '../diary/entry';
+import type { Slot } from '../diary/meal';
+import { refKey } from '../food/food';
+import { mainFoodsOf, type DishPart } from './dish';
+
+/** All that the diary holds for one meal of one day. */
+export interface Sitting extends Slot {
+  readonly parts: readonly DishPart[];
+  readonly mainFoods: readonly string[];
+  readonly planned: boolean;
+}
+
+/** The recipe of each batch, by their ids. */
+export type BatchRecipes = ReadonlyMap<string, string>;
+
+export function slotKey({ day, meal }: Slot): string {
+  return `${day} ${meal}`;
+}
+
+export function mealCount(helpings: readonly Slot[]): number {
+  return new Set(helpings.map(slotKey)).size;
+}
+
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+export function asPart(helping: Helping, batchRecipes: BatchRecipes): DishPart {
+  const { source, name } = helping;
+  const recipeId = source?.kind === 'batch' ? batchRecipes.get(source.id) : undefined;
+  const ref = recipeId === undefined ? source : { kind: 'recipe' as const, id: recipeId };
+  return { ...helping, foodKey: ref ? refKey(ref) : `typed:${name}` };
+}
+
+export function sittingsOf(entries: readonly Entry[], batchRecipes: BatchRecipes): Sitting[] {
+  return [...groupBy(entries, slotKey).values()].map((group) => {
+    const [{ day, meal }] = group;
+    const parts = group.map((entry) => asPart(entry, batchRecipes));
+    return {
+      day,
+      meal,
+      parts,
+      mainFoods: mainFoodsOf(parts),
+      planned: group.every(({ planned }) => planned),
+    };
+  });
+}

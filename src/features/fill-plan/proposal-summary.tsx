@@ -1,0 +1,57 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/format/formatter';
+import { useFormat } from '@/components/format/use-format';
+import { totalsOf } from '@/domain/diary/totals';
+import { refKey } from '@/domain/food/food';
+import type { Proposal } from '@/domain/planning/proposal';
+import type { PlanInput, Wishes } from '@/domain/planning/request';
+import { allowFood, type Revision } from '@/domain/planning/revisions';
+import { mealCount } from '@/domain/planning/sittings';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Verdict } from './verdict';
+
+interface Props {
+  readonly input: PlanInput;
+  readonly proposal: Proposal;
+  readonly wishes: Wishes;
+  readonly onRevise: (revision: Revision) => void;
+}
+
+export function ProposalSummary({ input, proposal, wishes, onRevise }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const excluded = input.foods.filter(({ origin }) => wishes.excludedFoods.has(refKey(origin)));
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="note">
+          {dotted(t('plan.meals', { count: mealCount(proposal.helpings) }), format.dayRange(input.range))}
+        </Text>
+        <Text variant="hero" testID="proposal-cost">
+          {format.money(totalsOf(proposal.helpings).costMinor)}
+        </Text>
+      </Column>
+      <Verdict input={input} proposal={proposal} wishes={wishes} onRevise={onRevise} />
+      {excluded.length > 0 && (
+        <Row wrap>
+          <Text variant="note">{t('plan.fill.excluded')}</Text>
+          {excluded.map(({ origin, food }) => (
+            <Chip
+              key={origin.id}
+              icon={X}
+              label={food.name}
+              aria-label={t('plan.fill.allow', { name: food.name })}
+              onPress={() => onRevise(allowFood(wishes, refKey(origin)))}
+            />
+          ))}
+        </Row>
+      )}
+      <Text variant="note">{t('plan.fill.hint')}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_FILLS, STATUS_TONES } from '@/components/diary/colors';
+import { dotted } from '@/components/format/formatter';
+import { useFormat } from '@/components/format/use-format';
+import { useGo } from '@/components/navigation/use-go';
+import { budgetStatus } from '@/domain/budget/budget-status';
+import type { TargetHistory } from '@/domain/budget/targets';
+import { addDays, type DayRange } from '@/domain/days/day';
+import { totalsOf } from '@/domain/diary/totals';
+import { weekBudget } from '@/domain/periods/week-budget';
+import type { Week } from '@/store/planning/week';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
+import { Column, Row } from '@/ui/layout';
+import { Meter } from '@/ui/meter';
+import { Text } from '@/ui/text';
+import { RepeatSheet } from './repeat-sheet';
+
+interface Props {
+  readonly week: Week;
+  readonly targets: TargetHistory;
+  readonly reach: DayRange;
+}
+
+export function WeekSummary({ week: { range, entries }, targets, reach }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const [isRepeating, setRepeating] = useState(false);
+  const { costMinor, unpriced } = totalsOf(entries);
+  const plannedMinor = totalsOf(entries.filter(({ planned }) => planned)).costMinor;
+  const budget = weekBudget(targets, range);
+  const [before, after] = [addDays(range.from, -1), addDays(range.to, 1)];
+  return (
+    <Card rows testID="week-summary">
+      <Row gap="none">
+        <Text variant="heading" role="heading" aria-level={2} aria-live="polite" grow>
+          {format.dayRange(range)}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('plan.week.previous')}
+          disabled={before < reach.from}
+          onPress={() => go.toSection('Week', { day: before })}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('plan.week.next')}
+          disabled={after > reach.to}
+          onPress={() => go.toSection('Week', { day: after })}
+        />
+      </Row>
+      <Column>
+        <Row wrap spread>
+          <Text variant="hero" testID="week-cost">
+            {format.money(costMinor)}
+          </Text>
+          {budget !== null && (
+            <Text variant="label" tone={STATUS_TONES[budgetStatus(costMinor, budget)]} testID="week-status">
+              {t(costMinor > budget ? 'plan.week.over' : 'plan.week.left', {
+                amount: format.money(Math.abs(budget - costMinor)),
+                budget: format.money(budget),
+              })}
+            </Text>
+          )}
+        </Row>
+        {budget !== null && (
+          <Meter fraction={costMinor / budget} color={STATUS_FILLS[budgetStatus(costMinor, budget)]} />
+        )}
+        <Row wrap spread>
+          <Text variant="note">
+            {entries.length === 0
+              ? t('plan.week.empty')
+              : dotted(
+                  t('plan.week.eaten', { amount: format.money(costMinor - plannedMinor) }),
+                  t('plan.week.planned', { amount: format.money(plannedMinor) }),
+                  unpriced > 0 && t('common.unpriced', { count: unpriced }),
+                )}
+          </Text>
+          <Button
+            kind="plain"
+            icon={Repeat}
+            label={t('plan.repeat.title')}
+            onPress={() => setRepeating(true)}
+          />
+        </Row>
+      </Column>
+      {isRepeating && <RepeatSheet week={range} onClose={() => setRepeating(false)} />}
+    </Card>
+  );
+}
