@@ -1,6 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import type { OpenList } from '@/store/reference/tables';
 import { opSql, pathOfUri } from '../sql/op-sql';
 import { LIST_ASSETS } from './list-assets';
@@ -24,6 +24,7 @@ export const openList: OpenList = openOnce(async (list) => {
   removeOldCopies();
   const { localUri } = await Asset.fromModule(LIST_ASSETS[list]).downloadAsync();
   if (localUri === null) throw new Error(`The ${list} list is missing from the app.`);
-  const { name, parentDirectory } = new File(localUri);
-  return opSql(open({ name, location: pathOfUri(parentDirectory.uri), readOnly: true }));
+  const path = pathOfUri(localUri);
+  const slash = path.lastIndexOf('/');
+  return opSql(open({ name: path.slice(slash + 1), location: path.slice(0, slash), readOnly: true }));
 });

@@ -66,6 +66,8 @@ test.each([
   ['Rice, white, cooked', [1, 'kg'], 200, [281, 'g'], 20],
   ['Rice, white, cooked', [1, 'kg'], 200, [0.5, 'cupUs'], 6],
   ['Chicken breast, cooked', [1, 'kg'], 1000, [146, 'g'], 200],
+  ['Chicken breast, cooked', [4, 'pc'], 1000, [1, 'serving'], 250],
+  ['Tea, black', [80, 'pc'], 320, [1, 'serving'], 4],
   ['Milk, whole', [2, 'l'], 250, [1, 'serving'], 30],
   ['Cola', [12, 'pc'], 600, [1, 'serving'], 50],
   ['Coffee, black', [300, 'g'], 600, [1, 'serving'], 30],
