@@ -1,10 +1,10 @@
-import { chooseUnit, createProduct, field, fillProduct, pressSave, productRow } from './support/products';
+import { button, entry, field, logFood, tab } from './support/diary';
+import { chooseUnit, createProduct, fillProduct, pressSave, productRow } from './support/products';
 import { expect, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-test('the form points at each mistake, and keeps what was typed', async ({ page }) => {
+test('the form points at each mistake, keeps what was typed, and saves once', async ({ page }) => {
   await createProduct(page, { barcode: '042563008123' });
   await expect(productRow(page, 'Pasta')).toContainText('$0.80 per 100 g');
 
@@ -42,7 +42,7 @@ test('the form points at each mistake, and keeps what was typed', async ({ page 
   await expect(field(page, 'Barcode')).toBeFocused();
   await fillProduct(page, { barcode: '4006381333932', regular: true });
   await expect(page.getByText(/there may be a typo/)).toBeVisible();
-  await pressSave(page);
+  await button(page, 'Save').dblclick();
 
   await expect(page.getByTestId('product-row')).toHaveText([/Honey.*1 1\/2 lb.*\$1\.51/, /Pasta/]);
   await page.getByRole('checkbox', { name: 'Regulars' }).click();
@@ -76,6 +76,28 @@ test('a label per serving reopens as it was typed, and a price updated beneath t
   await expect(field(page, 'Fat')).toHaveValue('14.5');
   await choose(page, '100 g');
   await expect(field(page, 'Calories')).toHaveValue('564.383');
+});
+
+test('a first price and corrected nutrients are offered to past entries', async ({ page }) => {
+  await createProduct(page, { price: '', kcal: 35 });
+  await tab(page, 'Day').click();
+  await logFood(page, 'Pasta', '150');
+
+  async function edit(values, answer) {
+    await tab(page, 'Foods').click();
+    await productRow(page, 'Pasta').click();
+    await fillProduct(page, values);
+    await pressSave(page);
+    await button(page, answer).click();
+    await tab(page, 'Day').click();
+  }
+
+  await edit({ kcal: 300 }, 'Leave as logged');
+  await expect(entry(page, 'Pasta')).toContainText(/53 kcal.*no price/);
+  await edit({ price: '4' }, 'Price 1 entry');
+  await expect(entry(page, 'Pasta')).toContainText(/53 kcal.*\$1\.20/);
+  await edit({ price: '8', kcal: 350 }, 'Correct 1 entry');
+  await expect(entry(page, 'Pasta')).toContainText(/525 kcal.*\$1\.20/);
 });
 
 const LOCATION = 'GPS 52.52N 13.40E';

@@ -1,6 +1,5 @@
+import { button, field } from './diary';
 import { expect } from './test';
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 const LABELS = {
   name: 'Name',
@@ -28,7 +27,7 @@ export async function fillProduct(page, { unit, regular, ...values }) {
   if (regular) await page.getByRole('switch', { name: 'Save as regular' }).click();
 }
 
-export const pressSave = (page) => page.getByRole('button', { name: 'Save', exact: true }).click();
+export const pressSave = (page) => button(page, 'Save').click();
 
 /** Loads the form afresh and ends on Products. By default: Pasta, 500 g at 4.00, 350 kcal per 100 g. */
 export async function createProduct(page, values = {}) {

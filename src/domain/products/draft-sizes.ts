@@ -12,7 +12,8 @@ import { noting, type DraftField, type DraftProblems, type MissingBridge } from 
 
 /** A sack of rice can be given in grams. */
 export const MAX_PACK_COUNT = 100_000;
-const MAX_FACTORS = { pieceGrams: 100_000, density: 10, cookedYield: 20 };
+// A gram of tea brews 100 ml, hence the yield.
+const MAX_FACTORS = { pieceGrams: 100_000, density: 10, cookedYield: 200 };
 
 /** What must still be given before this unit converts to the food's own. */
 export function missingBridge(food: Measurable, unit: Unit): MissingBridge | null {

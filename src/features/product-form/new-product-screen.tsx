@@ -5,6 +5,7 @@ import { useFormat } from '@/components/format/use-format';
 import type { Navigation, ScreenProps } from '@/components/navigation/routes';
 import { StackPage } from '@/components/navigation/stack-page';
 import { productLookup } from '@/components/reference/product-lookup';
+import { looksMistyped, parseCode } from '@/domain/barcodes/code';
 import { blankDraft } from '@/domain/products/draft';
 import { draftOfLookup, firstMissingField } from '@/domain/products/scanned-draft';
 import type { LookupResult } from '@/domain/reference/lookup-result';
@@ -53,11 +54,17 @@ export function NewProductScreen({ route: { params = {} } }: ScreenProps<'NewPro
       </StackPage>
     );
   }
+  const code = parseCode(barcode);
   const notice = found ? (
     <Notice text={t('products.form.found')} />
   ) : (
     <Notice text={t('products.form.offline')}>
       <Text variant="note">{t('products.form.notListed', { digits: barcode })}</Text>
+      {code.ok && looksMistyped(code.value) && (
+        <Text variant="note" tone="warning">
+          {t('products.form.scanMistyped')}
+        </Text>
+      )}
     </Notice>
   );
   return (

@@ -6,6 +6,7 @@ import { useDiscardGuard } from '@/components/navigation/use-discard-guard';
 import { useGo } from '@/components/navigation/use-go';
 import { PhotoField } from '@/components/photos/photo-field';
 import { MendOffers } from '@/components/products/mend-offers';
+import { useServices } from '@/components/store/services';
 import { useRead } from '@/components/store/use-read';
 import { useSave } from '@/components/store/use-write';
 import type { ProductDraft } from '@/domain/products/draft';
@@ -53,17 +54,19 @@ export function ProductForm({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
+  const { store } = useServices();
   const { save, error } = useSave();
   const [saved, setSaved] = useState<SavedProduct | null>(null);
   const form = useProductForm({
     initial,
     focusFirst,
-    onSubmit({ details, code, focus }) {
+    async onSubmit({ details, code, focus }) {
       if (saved) return;
+      // Should this read fail, the barcode's unique index still refuses the save.
+      if (await store.read((db) => findDuplicate(db, code, id)).catch(() => null)) return focus('barcode');
       save(
-        (tx) => saveProduct(tx, id, details, code),
+        (tx) => saveProduct(tx, id, details),
         (result) => {
-          if (result === null) return focus('barcode');
           Keyboard.dismiss();
           setSaved(result);
         },

@@ -19,6 +19,7 @@ export const products = {
     offline: 'Offline — enter details manually',
     notListed:
       'The code {{digits}} is not in the built-in list. Enter it once, and it is known from then on.',
+    scanMistyped: 'Check its digits first, since they do not add up.',
     found: 'Filled in from the built-in list. The price can wait.',
     brand: 'Brand',
     optional: 'Optional',
@@ -64,7 +65,7 @@ export const products = {
     densityUnit: 'g/ml',
     densityHint: 'Converts between volume and weight. Water is 1.',
     cookedYield: 'Cooked yield',
-    cookedYieldHint: 'For food that you buy dry or raw and log cooked: 3 if it triples in weight.',
+    cookedYieldHint: 'For food that you buy dry or raw and log cooked or brewed: 3 if it triples in weight.',
     portions: 'Named portions',
     portionName: 'Portion {{number, number}}',
     portionExample: 'slice',

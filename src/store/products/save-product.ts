@@ -1,8 +1,6 @@
-import type { Code } from '@/domain/barcodes/code';
 import type { ProductDetails } from '@/domain/food/product';
 import { nutrientsDiffer } from '@/domain/products/past-entries';
 import type { Tx } from '../db/store';
-import { findDuplicate } from './barcode-matches';
 import type { Mend } from './past-entries';
 import { createProduct, updateProduct } from './product-commands';
 
@@ -12,14 +10,12 @@ export interface SavedProduct {
   readonly mends: readonly Mend[];
 }
 
-/** Saves the form, as a new product where there is no id. Null where another product has the barcode. */
+/** Saves the form, as a new product where there is no id. */
 export async function saveProduct(
   tx: Tx,
   id: string | null,
   details: ProductDetails,
-  code: Code | null,
-): Promise<SavedProduct | null> {
-  if (await findDuplicate(tx.db, code, id)) return null;
+): Promise<SavedProduct> {
   if (id === null) return { id: await createProduct(tx, details), mends: [] };
   const { food: before } = await updateProduct(tx, id, details);
   const mends: Mend[] = [];

@@ -1,0 +1,107 @@
+import { rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { button, entry, field } from './support/diary';
+import { barcodeFrame, blankFrame, cameraShowing, writeFrame } from './support/fake-camera';
+import { createProduct, fillProduct, pressSave } from './support/products';
+import { expect, test } from './support/test';
+
+const video = join(tmpdir(), `food-cost-camera-${process.pid}.y4m`);
+const OFFLINE = 'Offline — enter details manually';
+
+test.use({ launchOptions: cameraShowing(video), permissions: ['camera'] });
+test.beforeEach(() => writeFrame(video, blankFrame()));
+test.afterAll(() => rmSync(video, { force: true }));
+
+const sheetOf = (page, name) => page.getByRole('dialog', { name });
+
+/** From the Day screen, holds a barcode in front of the camera. */
+async function scan(page, symbology, digits) {
+  writeFrame(video, barcodeFrame(symbology, digits));
+  await button(page, 'Scan').click();
+}
+
+async function typeCode(page, digits) {
+  await field(page, 'Type a barcode').fill(digits);
+  await page.keyboard.press('Enter');
+}
+
+test('4. Known barcode', async ({ page }) => {
+  await createProduct(page, { barcode: '4006381333931' });
+  await page.goto('/');
+  await scan(page, 'EAN-13', '4006381333931');
+  await expect(field(sheetOf(page, 'Pasta'), 'Quantity')).toBeFocused();
+  await page.keyboard.type('150');
+  await page.keyboard.press('Enter');
+  await expect(entry(page, 'Pasta')).toContainText('$1.20');
+});
+
+test.describe('installed', () => {
+  // The barcode list may still be on its way when the network goes.
+  test.use({ serviceWorkers: 'allow', expectedFault: /net::ERR_.*barcodes/ });
+
+  test('5. Unknown barcode, offline', async ({ page, context }) => {
+    await page.addInitScript(() => {
+      const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+      window.streams = [];
+      navigator.mediaDevices.getUserMedia = (wanted) =>
+        open(wanted).then((stream) => (window.streams.push(stream), stream));
+    });
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await context.setOffline(true);
+    await scan(page, 'EAN-13', '4006381333931');
+    await expect(page.getByText(OFFLINE)).toBeVisible();
+    await expect(page.getByText(/is not in the built-in list/)).toBeVisible();
+    await expect(field(page, 'Barcode')).toHaveValue('4006381333931');
+    expect(await page.evaluate(() => window.streams.map(({ active }) => active))).toEqual([false]);
+
+    await fillProduct(page, { name: 'Pasta', size: 500, price: 4 });
+    await pressSave(page);
+    await button(sheetOf(page, 'Pasta'), 'Add').click();
+    await expect(entry(page, 'Pasta')).toContainText('$0.80');
+
+    // Scanning it again finds that one product.
+    await button(page, 'Scan').click();
+    await expect(sheetOf(page, 'Pasta')).toBeVisible();
+  });
+});
+
+test('6. Camera denied', async ({ page, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await page.goto('/');
+  await button(page, 'Scan').click();
+  await expect(page.getByText(/The camera is needed to read barcodes/)).toBeVisible();
+  await button(page, 'Open settings').click();
+  await expect(page.getByText(/beside the address/)).toBeVisible();
+  await page.getByRole('link', { name: 'Enter manually' }).click();
+  await expect(field(page, 'Name')).toBeFocused();
+});
+
+test('EAN-8, UPC-A and UPC-E are read by the bundled decoder', async ({ page }) => {
+  await page.goto('/');
+  for (const [symbology, printed, shown] of [
+    ['EAN-8', '20000059', '20000059'],
+    ['UPC-A', '412345678903', '412345678903'],
+    ['UPC-E', '04252614', '042100005264'],
+  ]) {
+    await scan(page, symbology, printed);
+    await expect(field(page, 'Barcode')).toHaveValue(shown);
+    await button(page, 'Back').click();
+    await button(page, 'Done').click();
+  }
+});
+
+test('the next weighed tray is the same product, after one confirmation', async ({ page }) => {
+  await createProduct(page, { name: 'Mince', barcode: '2406024003177' });
+  await page.goto('/');
+  await button(page, 'Scan').click();
+  await typeCode(page, '24060');
+  await expect(page.getByRole('alert')).toHaveText('A barcode has 8 to 14 digits.');
+  await typeCode(page, '2406024004525');
+  await button(page, 'Yes, Mince').click();
+  await button(sheetOf(page, 'Mince'), 'Close').click();
+  await typeCode(page, '2406024009995');
+  await expect(sheetOf(page, 'Mince')).toBeVisible();
+});
