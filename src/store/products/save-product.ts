@@ -11,11 +11,7 @@ export interface SavedProduct {
 }
 
 /** Saves the form, as a new product where there is no id. */
-export async function saveProduct(
-  tx: Tx,
-  id: string | null,
-  details: ProductDetails,
-): Promise<SavedProduct> {
+export async function saveProduct(tx: Tx, id: string | null, details: ProductDetails): Promise<SavedProduct> {
   if (id === null) return { id: await createProduct(tx, details), mends: [] };
   const { food: before } = await updateProduct(tx, id, details);
   const mends: Mend[] = [];
