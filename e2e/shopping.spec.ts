@@ -88,7 +88,7 @@ test('a list is shared, ticked, scanned, finished and undone, and its trip corre
   await button(page, 'Scan').click();
   await field(page, 'Type a barcode').fill('4006381333931');
   await page.keyboard.press('Enter');
-  await expect(listLine(page, 'Milk')).toContainText('no price at this shop yet');
+  await expect(listLine(page, 'Milk')).toContainText('not priced here');
   await button(page, 'Done').click();
   await page.reload();
   await expect(page.getByTestId('basket-total')).toHaveText('$3.99');

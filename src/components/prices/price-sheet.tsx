@@ -123,20 +123,21 @@ export function PriceSheet({ product, price: recorded, entry, onClose }: Props):
         onSubmit={submit}
       >
         {!onTrip && (
-          <>
-            <Chip
-              role="checkbox"
-              icon={Eye}
-              label={t('shopping.price.seen')}
-              selected={onlySeen}
-              onPress={() => setOnlySeen(!onlySeen)}
-            />
-            <DayChip value={day} onChange={setDay} />
-          </>
+          <Chip
+            role="checkbox"
+            icon={Eye}
+            label={t('shopping.price.seen')}
+            selected={onlySeen}
+            onPress={() => setOnlySeen(!onlySeen)}
+          />
         )}
       </PriceFields>
       {note && <Text variant="note">{note}</Text>}
-      {!onTrip && <ShopChoice value={shopName} onChange={setShopName} onSubmit={submit} />}
+      {!onTrip && (
+        <ShopChoice value={shopName} onChange={setShopName} onSubmit={submit}>
+          <DayChip value={day} onChange={setDay} />
+        </ShopChoice>
+      )}
       {mending && <MendOffers productId={product.id} mends={['price']} onDone={onClose} />}
     </Sheet>
   );

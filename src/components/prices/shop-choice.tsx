@@ -17,10 +17,12 @@ interface Props {
   readonly value: string;
   readonly onChange: (name: string) => void;
   readonly onSubmit?: () => void;
+  /** A chip to put first in the line. */
+  readonly children?: ReactNode;
 }
 
 /** An optional shop: one of those used lately, or a name. */
-export function ShopChoice({ value, onChange, onSubmit }: Props): ReactNode {
+export function ShopChoice({ value, onChange, onSubmit, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const known = useRead(loadShops) ?? [];
@@ -34,27 +36,26 @@ export function ShopChoice({ value, onChange, onSubmit }: Props): ReactNode {
   };
   return (
     <>
-      {(shops.length > 0 || !typing) && (
-        <Row wrap role="group" aria-label={t('shopping.shop.label')}>
-          {shops.map((shop) => (
-            <Chip
-              key={shop}
-              role="checkbox"
-              icon={Store}
-              label={shop}
-              selected={shop === value}
-              onPress={() => choose(shop === value ? '' : shop, false)}
-            />
-          ))}
-          {!typing && (
-            <Chip
-              icon={Plus}
-              label={t(shops.length > 0 ? 'shopping.shop.another' : 'shopping.shop.first')}
-              onPress={() => choose('', true)}
-            />
-          )}
-        </Row>
-      )}
+      <Row wrap>
+        {children}
+        {shops.map((shop) => (
+          <Chip
+            key={shop}
+            role="checkbox"
+            icon={Store}
+            label={shop}
+            selected={shop === value}
+            onPress={() => choose(shop === value ? '' : shop, false)}
+          />
+        ))}
+        {!typing && (
+          <Chip
+            icon={Plus}
+            label={t(shops.length > 0 ? 'shopping.shop.another' : 'shopping.shop.first')}
+            onPress={() => choose('', true)}
+          />
+        )}
+      </Row>
       {typing && (
         <Field
           autoFocus

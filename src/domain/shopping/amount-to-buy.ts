@@ -1,5 +1,8 @@
+import { MAX_COUNT } from '../amounts/count';
 import type { StandardMeasure } from '../amounts/measures';
 import { quantityOf, type Quantity } from '../amounts/quantity';
+import { amountOf, packageAmount } from '../food/amount';
+import type { Food } from '../food/food';
 import type { Product } from '../food/product';
 import { over, plus, ratio, roundUp, times } from '../numbers/ratio';
 import { CRUMB_MILLI, soldAmount } from '../stock/as-sold';
@@ -9,7 +12,7 @@ import type { BoughtMeasure, Purchase } from './purchase';
 const WEIGHED_IN: Partial<Record<StandardMeasure, StandardMeasure>> = { kg: 'g', l: 'ml' };
 
 /** The measure in which an amount of a loose product is given. */
-export function looseMeasure({ measure }: Quantity<StandardMeasure>): StandardMeasure {
+function looseMeasure({ measure }: Quantity<StandardMeasure>): StandardMeasure {
   return WEIGHED_IN[measure] ?? measure;
 }
 
@@ -34,4 +37,12 @@ export function amountToBuy(
   const inOne = soldAmount(food, quantityOf(1, measure)) ?? inPack;
   const wanted = plus(short, times(inPack, ratio(extraPacks)));
   return quantityOf(roundUp(times(over(wanted, inOne), ratio(steps))) / steps, measure);
+}
+
+/** The packages that "2 kg rice" or "12 eggs" asks for. One, where that cannot be told. */
+export function packsFor(food: Food, typed: Quantity | null): number {
+  const asSold = { ...food, yieldMilli: undefined };
+  const amount = typed && amountOf(asSold, typed);
+  const inPack = packageAmount(asSold);
+  return amount && inPack ? Math.min(roundUp(over(amount, inPack)), MAX_COUNT) : 1;
 }

@@ -15,6 +15,10 @@ export function shelfMeasures(
   const usable = REGIONAL_MEASURES[system].filter(
     (measure) => ON_LABELS.includes(measure) && soldAmount(food, quantityOf(1, measure)) !== null,
   );
+  // Nobody buys bananas by the litre, even though their density is known.
+  const rank = (measure: StandardMeasure): number =>
+    unitOf(measure) === food.unit ? 0 : measure === 'pc' ? 1 : 2;
+  usable.sort((a, b) => rank(a) - rank(b));
   return usable.includes(inUse) ? usable : [inUse, ...usable];
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProductPicker } from '@/components/prices/product-picker';
 import { failureText } from '@/components/store/use-write';
 import { useServices } from '@/components/store/services';
+import { packsFor } from '@/domain/shopping/amount-to-buy';
 import type { Tx } from '@/store/db/store';
 import { addProductToList, addTextToList } from '@/store/shopping/list-commands';
 import { Button } from '@/ui/button';
@@ -35,8 +36,10 @@ export function AddItemSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet tall title={t('shopping.list.addItem')} onClose={onClose} footer={footer}>
       <ProductPicker
-        key={added.length}
-        onPick={({ id, food }) => add(food.name, (tx) => addProductToList(tx, id))}
+        resetKey={added.length}
+        onPick={({ id, food }, typed) =>
+          add(food.name, (tx) => addProductToList(tx, id, packsFor(food, typed)))
+        }
         onText={(name) => add(name, (tx) => addTextToList(tx, name))}
       />
     </Sheet>

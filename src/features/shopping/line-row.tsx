@@ -12,7 +12,7 @@ import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { boughtText, namesText, paidText } from './purchase-text';
+import { boughtText, namesText, paidText, piecesText } from './purchase-text';
 import { useTick } from './use-tick';
 
 const useStyles = makeStyles((colors) => ({
@@ -59,6 +59,7 @@ export function LineRow({ line, onEdit }: Props): ReactNode {
       tone={ticked ? 'quiet' : 'text'}
       note={dotted(
         boughtText(line, line.product?.food, format, t),
+        piecesText(line, line.product?.food, format, t),
         line.isOffer && t('shopping.price.offerTag'),
         wasMinor !== null && t('shopping.list.was', { price: format.money(wasMinor) }),
         dishes.length > 0 && t('shopping.list.forDishes', { names: namesText(dishes, t) }),

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { useAct } from '@/components/store/use-write';
 import { chooseForList } from '@/store/shopping/list-commands';
@@ -19,11 +18,7 @@ export function ListSummary({ list }: { list: StoredList }): ReactNode {
   const { covers, lines, shop, unpriced } = list;
   const toBuy = lines.filter(({ ticked }) => !ticked).length;
   const shops = [...new Set([...list.shops.map((total) => total.shop), shop ?? ''])].filter(Boolean).sort();
-  const shopLabel = (name: string): string => {
-    const total = list.shops.find((other) => other.shop === name);
-    const amount = total && format.money(total.totalMinor);
-    return dotted(name, amount && (total.guessed.length > 0 ? t('shopping.list.about', { amount }) : amount));
-  };
+  const rival = list.shops.find((total) => total.shop !== shop);
   const days =
     covers && [...new Set([covers.from, covers.to])].map((day) => format.day(day, 'dayMonth')).join(' – ');
   return (
@@ -41,12 +36,19 @@ export function ListSummary({ list }: { list: StoredList }): ReactNode {
         {unpriced.length > 0 && (
           <Text variant="note">{t('shopping.noPriceFor', { names: namesText(unpriced, t) })}</Text>
         )}
+        {rival && (
+          <Text variant="note">
+            {t(rival.guessed.length > 0 ? 'shopping.list.elsewhereAbout' : 'shopping.list.elsewhere', {
+              shop: rival.shop,
+              total: format.money(rival.totalMinor),
+            })}
+          </Text>
+        )}
         {shops.length > 0 && (
           <Choices
-            oneLine
             label={t('shopping.list.pricesAt')}
             options={['', ...shops]}
-            labelOf={(name) => (name ? shopLabel(name) : t('shopping.list.lastPrices'))}
+            labelOf={(name) => name || t('shopping.list.lastPrices')}
             value={shop ?? ''}
             onChange={(name) => act((tx) => chooseForList(tx, { shop: name || null }))}
           />

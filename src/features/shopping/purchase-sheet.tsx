@@ -88,6 +88,8 @@ export function PurchaseSheet({
       : null;
   const total = edited && paidFor(edited);
   const isWeighed = amount.measure !== 'package';
+  const mayBeWeighed =
+    isWeighed || product?.soldLoose === true || size?.measure === 'kg' || size?.measure === 'lb';
   // The price of loose goods is seldom news, and their weight always is.
   const weightFirst = purchase.quantity.measure !== 'package' && purchase.priceMinor !== null;
 
@@ -116,7 +118,7 @@ export function PurchaseSheet({
         problems={{ price: tried ? problemOf(price) : null, pack: tried ? problemOf(pack) : null }}
         onSubmit={submit}
       >
-        {size && unitOf(size.measure) === 'g' && (
+        {size && mayBeWeighed && (
           <Chip
             role="checkbox"
             icon={Weight}

@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import { dotted, type Formatter } from '@/components/format/formatter';
 import { soldAmountText } from '@/components/prices/price-text';
 import { countField } from '@/domain/amounts/count';
-import type { Quantity } from '@/domain/amounts/quantity';
+import { quantityOf, type Quantity } from '@/domain/amounts/quantity';
 import type { Food } from '@/domain/food/food';
-import { paidFor, type Purchase } from '@/domain/shopping/purchase';
+import { roundHalfUp } from '@/domain/numbers/ratio';
+import { boughtAmount, paidFor, type Purchase } from '@/domain/shopping/purchase';
 import type { ShoppingList } from '@/domain/shopping/shopping-list';
 
 const NAMES_SHOWN = 3;
@@ -29,6 +30,20 @@ export function boughtText(
   const packs = countField(quantity.count, format.marks);
   if (pack) return t('shopping.list.packs', { packs, size: asSold(pack) });
   return packs === '1' ? '' : `${packs} ×`;
+}
+
+/** "about 6 pieces", since loose fruit is picked before it is weighed. */
+export function piecesText(
+  purchase: Purchase,
+  food: Food | undefined,
+  format: Formatter,
+  t: TFunction,
+): string | null {
+  const { measure } = purchase.quantity;
+  if (!food || measure === 'package' || measure === 'pc') return null;
+  const pieces = boughtAmount({ ...food, unit: 'pc' }, purchase);
+  const count = pieces ? roundHalfUp(pieces) : 0;
+  return count > 0 ? t('shopping.list.about', { amount: format.quantity(quantityOf(count, 'pc')) }) : null;
 }
 
 export function paidText(purchase: Purchase, format: Formatter, t: TFunction): string {

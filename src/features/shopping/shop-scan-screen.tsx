@@ -42,7 +42,7 @@ export function ShopScanScreen({ route }: ScreenProps<'ShopScan'>): ReactNode {
     <>
       {last ? (
         <Card rows>
-          <LineRow line={last} onEdit={() => setEditing(last)} />
+          <LineRow key={last.key} line={last} onEdit={() => setEditing(last)} />
         </Card>
       ) : (
         <Text variant="note" center>

@@ -100,7 +100,7 @@ export function TripItemsCard({ items }: { items: TripItems }): ReactNode {
           onClose={() => setAdding(null)}
           footer={<Button label={t('common.done')} onPress={() => setAdding(null)} />}
         >
-          <ProductPicker key={purchases.length} onPick={items.addProduct} onText={items.addText} />
+          <ProductPicker resetKey={purchases.length} onPick={items.addProduct} onText={items.addText} />
           {itemSheet}
         </Sheet>
       ) : (

@@ -24,7 +24,6 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 import { TripItemsCard } from './trip-items';
@@ -118,10 +117,10 @@ function TripForm({ id, trip, savedProductId }: FormProps): ReactNode {
           onChangeText={(receiptText) => setForm({ ...form, receiptText })}
           onSubmitEditing={submit}
         />
-        <Row>
+
+        <ShopChoice value={form.shopName} onChange={(shopName) => setForm({ ...form, shopName })}>
           <DayChip value={form.day} onChange={(day) => setForm({ ...form, day })} />
-        </Row>
-        <ShopChoice value={form.shopName} onChange={(shopName) => setForm({ ...form, shopName })} />
+        </ShopChoice>
       </Card>
       <TripItemsCard items={items} />
       {firstPrices.question && <Card rows>{firstPrices.question}</Card>}

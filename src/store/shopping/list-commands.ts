@@ -39,11 +39,11 @@ async function changeItem(
   if (saysSomething) await db.insertInto('listItem').values(row).execute();
 }
 
-/** One more package than the list had. */
-export async function addProductToList(tx: Tx, productId: string): Promise<void> {
+/** That many packages more than the list had. */
+export async function addProductToList(tx: Tx, productId: string, packs: number = 1): Promise<void> {
   await changeItem(tx, { key: productId, productId }, ({ extraPacks, count, measure }) => ({
-    extraPacks: extraPacks + 1,
-    count: count && measure === 'package' ? countOf(approximate(countRatio(count)) + 1) : count,
+    extraPacks: extraPacks + packs,
+    count: count && measure === 'package' ? countOf(approximate(countRatio(count)) + packs) : count,
   }));
 }
 
@@ -75,7 +75,7 @@ export async function putInBasket(tx: Tx, productId: string): Promise<ListLine> 
   const line = (await loadShoppingList(tx.db, tx.today)).lines.find(({ key }) => key === productId);
   if (line) {
     await tickLine(tx, line, true);
-    return { ...line, ticked: true };
+    return line;
   }
   await addProductToList(tx, productId);
   return putInBasket(tx, productId);
@@ -86,14 +86,14 @@ export async function editLine(tx: Tx, line: ListLine, edited: Purchase): Promis
   const differs = (read: (purchase: Purchase) => unknown): boolean =>
     JSON.stringify(read(line)) !== JSON.stringify(read(edited));
   const quantity = { count: edited.quantity.count, measure: edited.quantity.measure };
-  await changeItem(tx, line, () => ({
+  await changeItem(tx, line, ({ ticked }) => ({
+    ...(ticked && quantity),
     ...(differs(({ quantity: { count, measure } }) => [count, measure]) && {
       ...quantity,
       quantityIsTyped: 1,
     }),
     ...(differs(packPriceColumns) && packPriceColumns(edited)),
   }));
-  await tickLine(tx, { ...line, quantity }, line.ticked);
 }
 
 /** Forgets all that was done to a line. What the plan needs stays on the list. `restoreItems` takes it back. */

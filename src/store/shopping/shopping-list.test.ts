@@ -171,6 +171,14 @@ describe('in the shop', () => {
     ]);
   });
 
+  test('a correction keeps a tick that was made after its line was read', async () => {
+    await plan(rice, grams(900));
+    const line = await lineOf('Rice');
+    await tick('Rice');
+    await store.write((tx) => editLine(tx, line, { ...line, priceMinor: 100 }));
+    expect((await list()).basket.totalMinor).toBe(200);
+  });
+
   test('a scan adds and ticks a product once', async () => {
     await store.write((tx) => putInBasket(tx, rice.id));
     await store.write((tx) => putInBasket(tx, rice.id));
