@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { chooseCsv, importCsv } from './support/csv';
+import { button } from './support/diary';
 import { expect, test } from './support/test';
 
 const sample = (name) => readFileSync(`test/samples/csv/${name}`);
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function exported(page, name) {
   const download = page.waitForEvent('download');

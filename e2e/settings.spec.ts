@@ -1,7 +1,6 @@
 import { setBudget } from './support/settings';
+import { field } from './support/diary';
 import { expect, test } from './support/test';
-
-const field = (page, name) => page.getByRole('textbox', { name });
 
 test('settings save themselves, and a mistake stays in its field', async ({ page }) => {
   await page.goto('/settings');

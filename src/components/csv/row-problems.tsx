@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { RowProblem } from '@/domain/csv/row-reader';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
@@ -41,7 +42,12 @@ export function RowProblems({ problems }: { problems: readonly RowProblem[] }): 
             bare
             items={problems}
             keyOf={({ line }) => String(line)}
-            renderItem={(problem) => <ListRow title={textOf(problem)} />}
+            renderItem={(problem) => (
+              // A keyboard can scroll the list only through something in it that takes focus.
+              <View tabIndex={0}>
+                <ListRow title={textOf(problem)} />
+              </View>
+            )}
           />
         </Sheet>
       )}

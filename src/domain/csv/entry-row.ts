@@ -29,7 +29,7 @@ export interface EntryRules {
 }
 
 const MAX_NUTRIENT = 100_000;
-const MAX_EXPORTED_FIGURE = 1e15;
+const MAX_EXPORTED_FIGURE = 1e12;
 
 function readName(reader: RowReader, kind: FileKind, mayBeBlank: boolean): string {
   // MyFitnessPal exports each meal's totals, and no foods.

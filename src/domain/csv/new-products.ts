@@ -23,8 +23,21 @@ function nameKey({ food, brand }: ProductDetails): string {
   return foldText([food.name, brand, food.unit].join('\n'));
 }
 
-function priceKey({ priceMinor, pack }: ShopPrice, shop: string | null): string {
-  return [priceMinor, pack.count, pack.measure, foldText(shop ?? '')].join('\n');
+/** Two products that no row can tell apart share their prices here, so that an export adds none to either. */
+function priceKey(product: ProductDetails, { priceMinor, pack }: ShopPrice, shop: string | null): string {
+  return [
+    product.barcode ?? nameKey(product),
+    priceMinor,
+    pack.count,
+    pack.measure,
+    foldText(shop ?? ''),
+  ].join('\n');
+}
+
+/** Within one file, a barcode or other calories show that a name is shared by two products. */
+function isNamesake({ id, details: listed }: ProductChange, { barcode, food }: ProductDetails): boolean {
+  const [kcal, listedKcal] = [food.nutrients.kcal, listed.food.nutrients.kcal];
+  return id === null && (barcode !== null || (kcal !== null && listedKcal !== null && kcal !== listedKcal));
 }
 
 /**
@@ -37,40 +50,46 @@ export function productChanges(
   knownPrices: readonly (ShopPrice & { productId: string })[],
 ): ProductChange[] {
   const changes: ProductChange[] = [];
-  const byBarcode = new Map<Gtin, number>();
-  const byName = new Map<string, number>();
-  const uncodedByName = new Map<string, number>();
+  const byBarcode = new Map<Gtin, ProductChange>();
+  const byName = new Map<string, ProductChange>();
+  const uncodedByName = new Map<string, ProductChange>();
   const prices = new Set<string>();
 
-  function addProduct(id: string | null, details: ProductDetails): number {
-    const index = changes.push({ id, details, prices: [] }) - 1;
-    if (details.barcode) byBarcode.set(details.barcode, index);
-    else uncodedByName.set(nameKey(details), index);
-    byName.set(nameKey(details), index);
-    return index;
+  function addProduct(id: string | null, details: ProductDetails): ProductChange {
+    const change = { id, details, prices: [] };
+    changes.push(change);
+    if (details.barcode) byBarcode.set(details.barcode, change);
+    else uncodedByName.set(nameKey(details), change);
+    byName.set(nameKey(details), change);
+    return change;
   }
 
-  function notePrice(index: number | undefined, price: ShopPrice): void {
+  function findProduct({ details, code }: ImportedProduct): ProductChange | undefined {
+    const scanned = code?.readings.map((gtin) => byBarcode.get(gtin)).find(Boolean);
+    const named = uncodedByName.get(nameKey(details)) ?? (code ? undefined : byName.get(nameKey(details)));
+    return scanned ?? (named && !isNamesake(named, details) ? named : undefined);
+  }
+
+  function notePrice(product: ProductDetails, price: ShopPrice): void {
     // A row that names no shop says nothing new about a price known from any.
-    for (const shop of [price.shop, null]) prices.add(`${index}\n${priceKey(price, shop)}`);
+    for (const shop of [price.shop, null]) prices.add(priceKey(product, price, shop));
   }
 
-  const indexOfId = new Map(products.map((product) => [product.id, addProduct(product.id, product)]));
-  for (const price of knownPrices) notePrice(indexOfId.get(price.productId), price);
+  const byId = new Map(products.map((product) => [product.id, addProduct(product.id, product)]));
+  for (const price of knownPrices) {
+    const known = byId.get(price.productId);
+    if (known) notePrice(known.details, price);
+  }
 
-  for (const { details, code, shop } of rows) {
-    const key = nameKey(details);
-    const scanned = code?.readings.map((gtin) => byBarcode.get(gtin)).find((found) => found !== undefined);
-    const index =
-      scanned ?? uncodedByName.get(key) ?? (code ? undefined : byName.get(key)) ?? addProduct(null, details);
-    const { priceMinor, pack } = details.food;
-    const change = changes[index];
+  for (const row of rows) {
+    const found = findProduct(row);
+    const change = found ?? addProduct(null, row.details);
+    const { priceMinor, pack } = row.details.food;
     // The price of a package whose unit does not convert could not cost any amount of the product.
-    if (priceMinor === null || pack === null || !change || amountOf(change.details.food, pack) === null)
-      continue;
-    const price = { priceMinor, pack, shop };
-    if (!prices.has(`${index}\n${priceKey(price, shop)}`)) change.prices.push(price);
-    notePrice(index, price);
+    if (priceMinor === null || pack === null || amountOf(change.details.food, pack) === null) continue;
+    const price = { priceMinor, pack, shop: row.shop };
+    if (!found || !prices.has(priceKey(change.details, price, row.shop))) change.prices.push(price);
+    notePrice(change.details, price);
   }
   return changes.filter((change) => change.id === null || change.prices.length > 0);
 }

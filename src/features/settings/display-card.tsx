@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePreferences } from '@/components/format/use-format';
@@ -23,6 +23,17 @@ const LANGUAGE_CHOICES: readonly (Language | 'device')[] = [
   'device',
   ...(Object.keys(LANGUAGES) as Language[]),
 ];
+
+function NamedChoices<Value extends string>(choices: ComponentProps<typeof Choices<Value>>): ReactNode {
+  return (
+    <Column gap="none">
+      <Text variant="label" tone="quiet" aria-hidden>
+        {choices.label}
+      </Text>
+      <Choices {...choices} />
+    </Column>
+  );
+}
 
 function SymbolField(): ReactNode {
   const { t } = useTranslation();
@@ -71,35 +82,25 @@ export function DisplayCard(): ReactNode {
         }}
       />
       <SymbolField />
-      <Column gap="none">
-        <Text variant="label" tone="quiet" aria-hidden>
-          {t('settings.energyUnit')}
-        </Text>
-        <Choices
-          label={t('settings.energyUnit')}
-          options={ENERGY_UNITS}
-          labelOf={(unit) => unit}
-          value={settings.energyUnit}
-          onChange={(energyUnit) => {
-            Keyboard.dismiss();
-            act((tx) => updateSettings(tx, { energyUnit }));
-          }}
-        />
-      </Column>
-      <Column gap="none">
-        <Text variant="label" tone="quiet" aria-hidden>
-          {t('settings.language')}
-        </Text>
-        <Choices
-          label={t('settings.language')}
-          options={LANGUAGE_CHOICES}
-          labelOf={(choice) => (choice === 'device' ? t('settings.deviceLanguage') : LANGUAGES[choice].name)}
-          value={isLanguage(settings.language) ? settings.language : 'device'}
-          onChange={(choice) =>
-            act((tx) => updateSettings(tx, { language: choice === 'device' ? null : choice }))
-          }
-        />
-      </Column>
+      <NamedChoices
+        label={t('settings.energyUnit')}
+        options={ENERGY_UNITS}
+        labelOf={(unit) => unit}
+        value={settings.energyUnit}
+        onChange={(energyUnit) => {
+          Keyboard.dismiss();
+          act((tx) => updateSettings(tx, { energyUnit }));
+        }}
+      />
+      <NamedChoices
+        label={t('settings.language')}
+        options={LANGUAGE_CHOICES}
+        labelOf={(choice) => (choice === 'device' ? t('settings.deviceLanguage') : LANGUAGES[choice].name)}
+        value={isLanguage(settings.language) ? settings.language : 'device'}
+        onChange={(choice) =>
+          act((tx) => updateSettings(tx, { language: choice === 'device' ? null : choice }))
+        }
+      />
       {isChoosingCurrency && <CurrencySheet onClose={() => setChoosingCurrency(false)} />}
     </Card>
   );

@@ -47,9 +47,9 @@ export const csv = {
     knownEntries_one: '{{count, number}} entry is in your diary already, and is not added again.',
     knownEntries_other: '{{count, number}} entries are in your diary already, and are not added again.',
     knownProducts_one:
-      '{{count, number}} row is of a product you have. It keeps its details, and gains only a new price.',
+      '{{count, number}} row repeats a product that you have or that the file has listed. It adds only a new price.',
     knownProducts_other:
-      '{{count, number}} rows are of products you have. They keep their details, and gain only new prices.',
+      '{{count, number}} rows repeat products that you have or that the file has listed. They add only new prices.',
     planned_one: '{{count, number}} entry is planned, and counts once you mark it as eaten.',
     planned_other: '{{count, number}} entries are planned, and count once you mark them as eaten.',
     lacking_one: '{{count, number}} entry lacks a nutrient, so the totals count only what is known.',

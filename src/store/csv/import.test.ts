@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { csvSample, importCsv } from '@test/support/csv';
+import { csvSample, importCsv, readCsv } from '@test/support/csv';
 import { addProduct, grams, logProduct } from '@test/support/foods';
 import { testStore } from '@test/support/test-store';
 import { loadEntries } from '../diary/entry-queries';
@@ -106,4 +107,32 @@ test('undo keeps an imported product that is in use, with its price', async () =
   await logProduct(store, oats, grams(60));
   expect(await store.write((tx) => undoImport(tx, record))).toBe(1);
   expect(await pricesOf(store)).toEqual(['Rolled oats 349 Valley Foods']);
+});
+
+test('products that share a name stay apart where the file shows that they differ', async () => {
+  const { store } = await testStore();
+  const file = 'name,size,price,kcal,barcode\nMilk,1 l,1,64,\nMilk,1 l,2,35,\nMilk,1 l,3,35,96385074\n';
+  expect(await importCsv(store, file)).toMatchObject({ products: 3, prices: 3 });
+  expect(await importCsv(store, file)).toBeNull();
+});
+
+test('a sample damaged anywhere is refused with a cause, or else imported exactly once', async () => {
+  const { store } = await testStore();
+  const samples = fc.constantFrom(
+    ...['diary.csv', 'cronometer.csv', 'loseit.csv', 'products.csv'].map(csvSample),
+  );
+  const scrap = fc.oneof(
+    fc.constantFrom('"', ',', '\n', '.', '/0', '-', 'E+9', '½', '9'.repeat(30), '\0'),
+    fc.string(),
+  );
+  await fc.assert(
+    fc.asyncProperty(samples, fc.nat(500), fc.nat(4), scrap, async (text, at, cut, inserted) => {
+      const file = text.slice(0, at % text.length) + inserted + text.slice((at % text.length) + cut);
+      if ((await readCsv(file)).refused) return;
+      const record = await importCsv(store, file);
+      expect(await importCsv(store, file)).toBeNull();
+      if (record) await store.write((tx) => undoImport(tx, record));
+      expect([await entriesOf(store), await store.read(loadProducts)]).toEqual([[], []]);
+    }),
+  );
 });
