@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, readFileSync, realpathSync, renameSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { ROOT } from './project';
@@ -19,35 +19,27 @@ async function buildPackage(): Promise<void> {
   });
 }
 
-const HOOKS: Record<string, () => Promise<void>> = {
-  /** npm runs it for an install from git, and also after `npm ci` in a checkout, where there is no need. */
-  async prepare() {
-    const isInCheckout = realpathSync(process.env.INIT_CWD ?? ROOT).startsWith(realpathSync(ROOT));
-    if (!isInCheckout) await buildPackage();
-  },
-  /** Expo needs the app's libraries under `dependencies`, but the tarball would install them all for nothing. */
-  async prepack() {
-    await buildPackage();
-    mkdirSync(dirname(FULL_MANIFEST), { recursive: true });
-    copyFileSync(MANIFEST, FULL_MANIFEST);
-    const { name, version, description, license, engines, bin, files, scripts } = JSON.parse(
-      readFileSync(MANIFEST, 'utf8'),
-    );
-    const slim = {
-      name,
-      version,
-      description,
-      license,
-      engines,
-      bin,
-      files,
-      scripts: { postpack: scripts.postpack },
-    };
-    writeFileSync(MANIFEST, JSON.stringify(slim, null, 2));
-  },
-  async postpack() {
-    renameSync(FULL_MANIFEST, MANIFEST);
-  },
-};
+/** Expo needs the app's libraries under `dependencies`, but the tarball would install them all for nothing. */
+function slimManifest(): void {
+  mkdirSync(dirname(FULL_MANIFEST), { recursive: true });
+  copyFileSync(MANIFEST, FULL_MANIFEST);
+  const { name, version, description, license, engines, bin, files, scripts } = JSON.parse(
+    readFileSync(MANIFEST, 'utf8'),
+  );
+  const slim = {
+    name,
+    version,
+    description,
+    license,
+    engines,
+    bin,
+    files,
+    scripts: { postpack: scripts.postpack },
+  };
+  writeFileSync(MANIFEST, JSON.stringify(slim, null, 2));
+}
 
-void HOOKS[process.env.npm_lifecycle_event ?? '']?.();
+const step = process.argv[2];
+if (step === 'build') void buildPackage();
+else if (step === 'before') void buildPackage().then(slimManifest);
+else renameSync(FULL_MANIFEST, MANIFEST);
