@@ -93,7 +93,7 @@ function FoodEntry({
               onPress={() => setPricing(true)}
             />
           )}
-          {isPricing && product && <PriceSheet product={product} onClose={onClose} />}
+          {isPricing && product && <PriceSheet product={product} entry={entry} onClose={onClose} />}
         </>
       )}
     </EntryFrame>

@@ -39,7 +39,14 @@ export function QuickAddSheet({ slot, onClose, onLogged = onClose }: Props): Rea
       save(
         (tx) => logInSlot(tx, { day: slot.day, meal }, [freeHelping({ ...figures, eatingOut })]),
         (change) => {
-          entryToast(t('diary.added', { name: nameOf(figures, t) }), change);
+          entryToast(
+            t('diary.added', {
+              name:
+                figures.name ||
+                (figures.costMinor === null ? nameOf(figures, t) : format.money(figures.costMinor)),
+            }),
+            change,
+          );
           onLogged();
         },
       ),

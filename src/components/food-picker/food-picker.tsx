@@ -29,6 +29,7 @@ export interface FoodPickerProps {
   readonly onQuickPick?: (choice: FoodChoice, quantity: Quantity) => void;
   readonly quickLabel?: (name: string) => string;
   readonly onCreate?: (name: string) => void;
+  /** With a label of its own, creating is a main way in, and its button goes above the rows. */
   readonly createLabel?: (name: string) => string;
   readonly hideFigures?: boolean;
   readonly savedMeals?: {
@@ -96,7 +97,8 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   }
 
   const [first] = rows;
-  const isSettled = loaded !== undefined && !builtIn.loading && (first !== undefined || !builtIn.loading);
+  const isSettled =
+    loaded !== undefined && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
   function enter(): void {
     if (query.words === '') return;
     // Built-in rows may still be those of an earlier text, so only one of the user's own is taken at once.
@@ -151,6 +153,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
             onQuickPick={onQuickPick && quickPick}
           />
         )}
+        header={props.createLabel && create ? create : undefined}
         footer={
           <>
             {rows.length === 0 && builtIn.loading && <Spinner label={t('diary.picker.searching')} />}
@@ -161,7 +164,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
                 text={t(`diary.picker.${empty}Text`)}
               />
             )}
-            {create}
+            {!props.createLabel && create}
           </>
         }
       />

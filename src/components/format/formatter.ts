@@ -9,6 +9,7 @@ import {
 } from '@/domain/amounts/measures';
 import type { Quantity } from '@/domain/amounts/quantity';
 import { addDays, utcDateOf, type DayKey, type DayRange } from '@/domain/days/day';
+import { currencyOf } from '@/domain/money/currency';
 import { maxPrice, type Currency } from '@/domain/money/money';
 import { marksOfLocale, numberField, type NumberMarks, type NumberProblem } from '@/domain/numbers/decimal';
 import { approximate } from '@/domain/numbers/ratio';
@@ -125,10 +126,10 @@ export function createFormatter({
   const percents = once((maximumFractionDigits: number) =>
     numbers({ style: 'percent', maximumFractionDigits }),
   );
-  const euros = once((digits: number) =>
+  const moneys = once((digits: number) =>
     numbers({
       style: 'currency',
-      currency: 'EUR',
+      currency: currency.code,
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
     }),
@@ -138,15 +139,16 @@ export function createFormatter({
       new Intl.DateTimeFormat(dateLocale, { ...DAY_STYLES[style], calendar: 'gregory', timeZone: 'UTC' }),
   );
 
-  // The symbol is the user's own, and Hermes has no formatToParts on iOS, so it takes the place of the euro's.
-  const moneyWith = (amountMinor: number, digits: number): string =>
-    euros(digits)
-      .format(Math.round(amountMinor) / 10 ** currency.decimals)
-      .replace(
-        /(?:€|EUR)(\d?)/,
-        (_, digit: string) =>
-          currency.symbol + (digit && /[A-Za-z.]$/.test(currency.symbol) ? '\u00a0' : '') + digit,
-      );
+  const usualSymbol = currencyOf(currency.code, locale).symbol;
+
+  // Hermes has no formatToParts on iOS, so the user's own symbol takes the place of the usual one.
+  function moneyWith(amountMinor: number, digits: number): string {
+    const text = moneys(digits).format(Math.round(amountMinor) / 10 ** currency.decimals);
+    if (currency.symbol === usualSymbol) return text;
+    const [before = '', after = ''] = text.split(usualSymbol);
+    const gap = /[A-Za-z.]$/.test(currency.symbol) ? '\u00a0' : '';
+    return before + currency.symbol + after.replace(/^\s?(?=\d)/, gap);
+  }
 
   const format: Formatter = {
     marks,

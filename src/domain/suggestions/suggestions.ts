@@ -40,7 +40,9 @@ export function suggestionsFor(
   const usualHere = usuals.filter((usual) => usual.meal === meal);
 
   const repeated = dayBefore.filter((entry) => entry.meal === meal);
-  if (logged.length === 0 && repeated.length > 0)
+  const isFinished = ({ source }: Helping): boolean =>
+    source?.kind === 'batch' && !leftovers.some(({ origin }) => origin.id === source.id);
+  if (logged.length === 0 && repeated.length > 0 && !repeated.some(isFinished))
     suggestions.push({ kind: 'repeat', key: 'repeat', helpings: repeated });
 
   for (const batch of leftovers) {

@@ -75,7 +75,7 @@ export function AddEntryScreen({ route: { params = {} } }: ScreenProps<'AddEntry
 
   return (
     <Page
-      scroll={way === 'scan'}
+      scroll={false}
       header={<AddEntryHeader slot={slot} way={way} onMeal={setMeal} onWay={changeWay} onDone={go.back} />}
       footer={
         way !== 'scan' && (

@@ -13,6 +13,8 @@ import { Text } from '@/ui/text';
 
 interface Props {
   readonly day: DayKey;
+  /** The day whose entries are on screen. The title changes together with them. */
+  readonly shownDay: DayKey;
   readonly today: DayKey;
   readonly range: DayRange;
   readonly onDay: (day: DayKey) => void;
@@ -25,10 +27,10 @@ const styles = StyleSheet.create({
   arrows: { flexDirection: 'row' },
 });
 
-export function DayHeader({ day, today, range, onDay, onCalendar }: Props): ReactNode {
+export function DayHeader({ day, shownDay, today, range, onDay, onCalendar }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const date = format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
+  const date = format.day(shownDay, shownDay.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
   return (
     <Row gap="xs">
       <Tap aria-label={t('diary.pickDate', { date })} style={styles.date} onPress={onCalendar}>

@@ -29,20 +29,20 @@ export const DaySheet = lazyPart(async () => (await import('./day-sheet')).DaySh
 interface ContentProps {
   readonly view: DayView;
   readonly today: DayKey;
+  readonly onAdd: (meal: Meal) => void;
   readonly onSheet: (sheet: OpenSheet) => void;
 }
 
 function DayContent({
   view: { day, entries, targets, streak, habits },
   today,
+  onAdd,
   onSheet,
 }: ContentProps): ReactNode {
   const { t } = useTranslation();
-  const go = useGo();
   const counted = countedOn(entries, today);
   const waiting = entries.filter((entry) => !counted.includes(entry));
   const askBudget = (): void => onSheet({ kind: 'budget' });
-  const add = useCallback((meal: Meal) => go.to('AddEntry', { day, meal }), [go, day]);
   const openEntry = useCallback((entry: Entry) => onSheet({ kind: 'entry', entry }), [onSheet]);
   const openMeal = useCallback(
     (meal: Meal) => onSheet({ kind: 'meal', meal, entries: entries.filter((entry) => entry.meal === meal) }),
@@ -68,7 +68,7 @@ function DayContent({
           meal={meal}
           dayEntries={entries}
           habits={habits}
-          onAdd={add}
+          onAdd={onAdd}
           onOptions={openMeal}
           onEntry={openEntry}
         />
@@ -104,6 +104,8 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
     if (isImpossible) navigation.setParams({ day: undefined });
   }, [isImpossible, navigation]);
 
+  // It goes by the day that was asked for, whose entries may be a moment behind.
+  const add = useCallback((meal: Meal) => go.to('AddEntry', { day, meal }), [go, day]);
   const log = useCallback(
     (way: LogWay) => {
       const slot = { day, meal: mealAt(clock.now()) };
@@ -119,6 +121,7 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
       header={
         <DayHeader
           day={day}
+          shownDay={view?.day ?? day}
           today={today}
           range={range}
           onDay={showDay}
@@ -127,7 +130,7 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
       }
       footer={<LogBar onLog={log} />}
     >
-      {view && <DayContent view={view} today={today} onSheet={setSheet} />}
+      {view && <DayContent view={view} today={today} onAdd={add} onSheet={setSheet} />}
       {sheet && <DaySheet sheet={sheet} onDay={showDay} onClose={() => setSheet(null)} />}
     </Page>
   );

@@ -27,6 +27,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 52,
+    borderRadius: 26,
     paddingHorizontal: 6,
   },
   label: { flexShrink: 1 },

@@ -11,7 +11,7 @@ import type { Route } from '../routes/route';
 const pathsOf = (routes: readonly Route[]): Record<string, string> =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
-const TODAY = '/day';
+const TODAY = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Day' }] } }] };
 
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [`${LINK_SCHEME}://`],
@@ -25,14 +25,14 @@ export const linking: LinkingOptions<ParamListBase> = {
   } as LinkingOptions<ParamListBase>['config'],
   getStateFromPath(path, config) {
     try {
-      return getStateFromPath(path, config) ?? getStateFromPath(TODAY, config);
+      return getStateFromPath(path, config) ?? TODAY;
     } catch {
       // Broken percent-escapes throw.
-      return getStateFromPath(TODAY, config);
+      return TODAY;
     }
   },
   getPathFromState(state, config) {
     const path = getPathFromState(state, config);
-    return path === TODAY ? '/' : path;
+    return path === '/day' ? '/' : path;
   },
 };
