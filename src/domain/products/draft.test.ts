@@ -6,9 +6,10 @@ import { helpingOf } from '../diary/entry';
 import { productDetails } from '../food/product';
 import { marksOfLocale } from '../numbers/decimal';
 import { blankDraft } from './draft';
-import { editDraft, looseChanges, portionChanges } from './edit-draft';
+import { editDraft, looseChanges, portionChanges, rebasedDraft } from './edit-draft';
 import { doubtedEnergy, macrosOutweighFood } from './label-warnings';
 import { draftOf, readDraft } from './read-draft';
+import { draftOfLookup, firstMissingField } from './scanned-draft';
 
 const currency = { code: 'USD', decimals: 2, symbol: '$' };
 const US = { marks: marksOfLocale('en-US'), currency };
@@ -177,6 +178,45 @@ describe('reopening', () => {
       packCount: { problem: 'required' },
     });
   });
+});
+
+test('a price that changes beneath an open form joins what was typed, with its package', () => {
+  const typed = edited(reopened(), { name: 'Penne', packCount: '1' });
+  expect(rebasedDraft(typed, reopened(), reopened())).toBe(typed);
+  expect(rebasedDraft(typed, reopened(), reopened({ priceMinor: 450 }))).toMatchObject({
+    name: 'Penne',
+    price: '4.50',
+    packCount: '500',
+  });
+});
+
+test('a hit fills only what came back, in the chosen energy unit, and saves untouched', () => {
+  const hit = {
+    barcode: '04006381333931',
+    name: 'Milk',
+    unit: 'ml',
+    kcalPer100: 50,
+    proteinPer100: null,
+    carbsPer100: null,
+    fatPer100: 2.4,
+    energyIsEstimate: false,
+  };
+  const draft = draftOfLookup(hit, 'kJ', DE);
+  expect(draft).toMatchObject({
+    barcode: '4006381333931',
+    kcal: '209,2',
+    protein: '',
+    price: '',
+    servingCount: '',
+  });
+  expect(readDraft(draft, DE)).toMatchObject({
+    ok: true,
+    details: { source: 'lookup', food: { unit: 'ml', priceMinor: null, nutrients: { kcal: 50, fat: 2.4 } } },
+  });
+  expect(firstMissingField(draft)).toBe('packCount');
+  expect(firstMissingField(draftOfLookup({ ...hit, packageSize: quantityOf(1, 'l') }, 'kJ', DE))).toBe(
+    'price',
+  );
 });
 
 describe('changing measures', () => {

@@ -10,6 +10,7 @@ import { Choices } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { FieldRow } from '@/ui/field-row';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import type { ProductFormState } from './use-product-form';
 
 const BASES: readonly (Unit | 'serving')[] = ['g', 'ml', 'pc', 'serving'];
@@ -47,11 +48,11 @@ export function LabelCard({ form }: { form: ProductFormState }): ReactNode {
           form.edit(per === 'serving' ? { labelBasis: per } : { labelBasis: 'per100', unit: per })
         }
       />
+      {draft.energyIsEstimate && <Text variant="note">{t('products.form.estimate')}</Text>}
       <FieldRow widths={[120, 120, 120, 120]}>
         <Field
           {...form.field('kcal')}
           label={t(draft.labelEnergy === 'kJ' ? 'common.energy' : 'common.nutrients.kcal')}
-          hint={draft.energyIsEstimate ? t('products.form.estimate') : undefined}
           suffix={draft.labelEnergy}
           keypad="decimal"
         />

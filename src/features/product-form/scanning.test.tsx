@@ -108,7 +108,7 @@ test('a listed product needs only its price, and goes on to its quantity sheet',
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Oats');
   expect(screen.getByLabelText('Fat')).toHaveDisplayValue('2.4');
   expect(screen.getByLabelText('Protein')).toHaveDisplayValue('');
-  expect(screen.getByText('Estimated from the macronutrients')).toBeOnTheScreen();
+  expect(screen.getByText(/The energy is an estimate/)).toBeOnTheScreen();
   await userEvent.type(screen.getByLabelText('Package price'), '2.50', { submitEditing: true });
 
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('40');

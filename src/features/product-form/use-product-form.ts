@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/format/use-format';
 import { NUTRIENTS } from '@/domain/nutrition/nutrients';
 import type { ProductDraft } from '@/domain/products/draft';
-import type { DraftField, DraftProblem } from '@/domain/products/draft-problems';
+import type { DraftField, DraftProblem, DraftProblems } from '@/domain/products/draft-problems';
+import { BRIDGES } from '@/domain/products/draft-sizes';
 import { editDraft, rebasedDraft } from '@/domain/products/edit-draft';
 import { readDraft, type DraftReading } from '@/domain/products/read-draft';
 import type { Focusable } from '@/ui/auto-focus';
@@ -39,16 +40,20 @@ const ORDER: readonly DraftField[] = [
   'packCount',
   'price',
   'servingCount',
+  ...BRIDGES,
   ...NUTRIENTS,
   'barcode',
 ];
 
-/** The field to mend first. Where a measure cannot be converted, that is the one which would convert it. */
-function fieldToMend({ problems }: DraftReading): DraftField | undefined {
-  const field = [...ORDER, ...(Object.keys(problems) as DraftField[])].find((name) => problems[name]);
-  const problem = field && problems[field]?.problem;
-  if (problem === 'needsPieceWeight') return 'pieceGrams';
-  return problem === 'needsDensity' ? 'density' : field;
+/** A measure that cannot be converted is mended at the field that would convert it, so it is shown there. */
+function placed(problems: DraftProblems): DraftProblems {
+  const shown: DraftProblems = {};
+  for (const [field, found] of Object.entries(problems) as [DraftField, DraftProblem][]) {
+    const bridge =
+      found.problem === 'needsPieceWeight' ? 'pieceGrams' : found.problem === 'needsDensity' && 'density';
+    shown[bridge || field] ??= found;
+  }
+  return shown;
 }
 
 export function useProductForm({ initial, focusFirst, onSubmit }: Options): ProductFormState {
@@ -64,6 +69,7 @@ export function useProductForm({ initial, focusFirst, onSubmit }: Options): Prod
     setDraft(rebasedDraft(draft, base, initial));
   }
   const reading = readDraft(draft, format);
+  const problems = placed(reading.problems);
 
   function messageOf({ problem, max }: DraftProblem): string {
     if (problem === 'notABarcode') return t('scanner.notABarcode');
@@ -82,13 +88,14 @@ export function useProductForm({ initial, focusFirst, onSubmit }: Options): Prod
 
   const form: ProductFormState = {
     ...reading,
+    problems,
     draft,
     isTried,
     isChanged: JSON.stringify(draft) !== JSON.stringify(base),
     edit: (changes) => setDraft((now) => editDraft(now, changes, format.marks)),
     field: (name) => form.customField(name, draft[name], (text) => form.edit({ [name]: text })),
     customField(name, value, onChangeText) {
-      const problem = reading.problems[name];
+      const problem = problems[name];
       const next = nextStop(name);
       return {
         value,
@@ -106,7 +113,7 @@ export function useProductForm({ initial, focusFirst, onSubmit }: Options): Prod
     focus: (name) => inputs.get(name)?.focus(),
     submit() {
       setTried(true);
-      const field = fieldToMend(reading);
+      const field = [...ORDER, ...(Object.keys(problems) as DraftField[])].find((name) => problems[name]);
       // A field that was folded away is there by the next frame.
       if (field) requestAnimationFrame(() => form.focus(field));
       else onSubmit(form);

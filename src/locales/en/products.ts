@@ -20,7 +20,7 @@ export const products = {
     notListed:
       'The code {{digits}} is not in the built-in list. Enter it once, and it is known from then on.',
     scanMistyped: 'Check its digits first, since they do not add up.',
-    found: 'Filled in from the built-in list. The price can wait.',
+    found: 'Found it. Add the price now or later.',
     brand: 'Brand',
     optional: 'Optional',
     barcode: 'Barcode',
@@ -48,7 +48,7 @@ export const products = {
     labelPer: 'The label’s figures are per',
     per: { g: '100 g', ml: '100 ml', pc: 'piece', serving: 'serving' },
     energyUnit: 'Energy unit',
-    estimate: 'Estimated from the macronutrients',
+    estimate: 'The energy is an estimate from the macronutrients.',
     outweighs:
       'Protein, carbohydrates and fat add up to more than the food weighs. Check the figures, or save them anyway.',
     energyDoubted:
@@ -73,8 +73,8 @@ export const products = {
     portionUnit: 'Unit of portion {{number, number}}',
     addPortion: 'Add a portion',
     removePortion: 'Remove portion {{number, number}}',
-    needsPieceWeight: 'Give the weight of one piece, or choose another unit.',
-    needsDensity: 'Give the density, or choose another unit.',
+    needsPieceWeight: 'This is needed to convert pieces. Fill it in, or choose another unit.',
+    needsDensity: 'This is needed to convert volume. Fill it in, or choose another unit.',
     repeatedPortion: 'Another portion is called that.',
   },
   remove: {

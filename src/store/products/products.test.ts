@@ -3,9 +3,11 @@ import { quantityOf } from '@/domain/amounts/quantity';
 import { parseCode } from '@/domain/barcodes/code';
 import { padToGtin } from '@/domain/barcodes/gtin';
 import { addProduct, grams, logProduct } from '../../../test/support/foods';
+import { addRecipe } from '../../../test/support/recipes';
 import { testStore } from '../../../test/support/test-store';
 import { undoEntryChange } from '../diary/entry-commands';
 import { loadDayEntries } from '../diary/entry-queries';
+import { loadRecipe } from '../recipes/recipe-queries';
 import { confirmItemPart, matchCode } from './barcode-matches';
 import { countProductUses, deleteProduct } from './delete-product';
 import { loadMendOffers, mendEntries } from './past-entries';
@@ -94,6 +96,20 @@ test('a deleted product leaves its entries whole', async () => {
   expect(await store.read((db) => countProductUses(db, product.id))).toMatchObject({ entries: 2 });
   await store.write((tx) => deleteProduct(tx, product.id));
   expect(await entries()).toEqual(logged.map((entry) => ({ ...entry, source: null })));
+});
+
+test('a recipe keeps its cost when a portion it uses is taken off, and when the product is deleted', async () => {
+  const bread = await addProduct(store, { portions: [{ name: 'slice', size: grams(50) }] });
+  const { id } = await addRecipe(store, [[bread, quantityOf(2, 'named:slice')]]);
+  const potCost = async () => {
+    const { food } = await store.read((db) => loadRecipe(db, id));
+    return food.priceMinor / food.priceDivisor;
+  };
+  await edit(await edit(bread, { priceMinor: 500 }), { portions: undefined });
+  expect(await potCost()).toBe(100);
+  expect(await store.read((db) => countProductUses(db, bread.id))).toEqual({ entries: 0, recipes: 1 });
+  await store.write((tx) => deleteProduct(tx, bread.id));
+  expect(await potCost()).toBe(100);
 });
 
 describe('matching a code', () => {
