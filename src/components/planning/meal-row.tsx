@@ -4,6 +4,7 @@ import type { Helping } from '@/domain/diary/entry';
 import { totalsOf } from '@/domain/diary/totals';
 import { ListRow } from '@/ui/list-row';
 import { Tag } from '@/ui/tag';
+import { briefCost, nameOf } from '../diary/helping-text';
 import { useFormat } from '../format/use-format';
 
 interface Props {
@@ -20,17 +21,17 @@ interface Props {
 export function MealRow({ helpings, withAmounts, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { costMinor, priced } = totalsOf(helpings);
+  const totals = totalsOf(helpings);
   const foods = helpings.map(({ name, quantity }) =>
     withAmounts && quantity
       ? t('plan.figures.foodAmount', { name, amount: format.quantity(quantity).replace(/ /g, '\u00a0') })
-      : name || t('common.unnamed'),
+      : nameOf({ name }, t),
   );
   return (
     <ListRow
       {...row}
       title={foods.join(withAmounts ? '\n' : ', ')}
-      value={priced > 0 ? format.money(costMinor) : <Tag label={t('common.noPrice')} />}
+      value={totals.priced > 0 ? briefCost(totals, format, t) : <Tag label={t('common.noPrice')} />}
     />
   );
 }

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, daysOf, type DayKey } from '@/domain/days/day';
-import { MEALS, type Meal } from '@/domain/diary/meal';
+import type { Meal } from '@/domain/diary/meal';
 import { mealsLeftIn, spreadBatch } from '@/domain/planning/spread-batch';
 import { servedQuantity, type Batch } from '@/domain/recipes/batch';
 import { loadEntries } from '@/store/diary/entry-queries';
 import { planHelpings } from '@/store/planning/plan-commands';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { Choices } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { MealChoices } from '../diary/meal-choices';
 import { useEntryToast } from '../diary/use-entry-change';
 import { useFormat } from '../format/use-format';
 import { useRead } from '../store/use-read';
@@ -78,13 +78,7 @@ export function SpreadSheet({ batch, onClose }: Props): ReactNode {
         </>
       }
     >
-      <Choices
-        label={t('common.meal')}
-        options={MEALS}
-        labelOf={(each) => t(`common.meals.${each}`)}
-        value={meal}
-        onChange={setMeal}
-      />
+      <MealChoices value={meal} onChange={setMeal} />
       <Column gap="xs">
         <Text variant="label" tone="quiet">
           {quantity

@@ -2,6 +2,7 @@ import { BUDGET_PERIODS, budgetOn, goalsOn, type BudgetPeriod } from '../budget/
 import { daysOf, isWithin, type DayKey, type DayRange } from '../days/day';
 import { MEALS, type Meal } from '../diary/meal';
 import { totalsOf } from '../diary/totals';
+import { refKey } from '../food/food';
 import type { Minor } from '../money/money';
 import { periodOf } from '../periods/period';
 import type { Dish } from './dish';
@@ -9,7 +10,7 @@ import { habitsOf, type Habits } from './habits';
 import { placeLeftovers } from './leftovers';
 import { repertoireOf, type Repertoire } from './repertoire';
 import type { PlanInput, Wishes } from './request';
-import { sittingsOf, slotKey, type Sitting } from './sittings';
+import { linkedByName, sittingsOf, slotKey, type Sitting } from './sittings';
 
 export interface Intake {
   readonly kcal: number;
@@ -49,6 +50,8 @@ export interface Outline {
   readonly kept: readonly Sitting[];
   readonly days: readonly DayOutline[];
   readonly purses: readonly Purse[];
+  /** The recipes of which a pot has something left, by their food keys. */
+  readonly cookedRecipes: ReadonlySet<string>;
 }
 
 /** Stands in for a meal's usual size until the diary tells it. */
@@ -72,7 +75,7 @@ export function costWithin(sittings: readonly Sitting[], range: DayRange): Minor
 
 export function outlineOf(input: PlanInput, wishes: Wishes): Outline {
   const { range, targets, batches, batchRecipes } = input;
-  const logged = sittingsOf(input.entries, batchRecipes);
+  const logged = sittingsOf(linkedByName(input.entries, input.foods), batchRecipes);
   const loggedAt = new Map(logged.map((sitting) => [slotKey(sitting), sitting]));
   const habits = habitsOf(logged);
   const kcalAimOn = (day: DayKey): number | null => goalsOn(targets, day).kcal ?? habits.dayKcal;
@@ -131,5 +134,18 @@ export function outlineOf(input: PlanInput, wishes: Wishes): Outline {
     };
   }
 
-  return { habits, repertoire, logged, kept, days: daysOf(range).map(dayOutline), purses: pursesOf(input) };
+  const cookedRecipes = new Set(
+    batches.flatMap(({ recipeId: id, leftMilli }) =>
+      id !== null && leftMilli > 0 ? [refKey({ kind: 'recipe', id })] : [],
+    ),
+  );
+  return {
+    habits,
+    cookedRecipes,
+    repertoire,
+    logged,
+    kept,
+    days: daysOf(range).map(dayOutline),
+    purses: pursesOf(input),
+  };
 }

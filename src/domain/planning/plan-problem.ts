@@ -24,11 +24,11 @@ export const KCAL_TOLERANCE = 0.05;
  * give way. Money is counted in average dishes, so that they hold in any currency.
  */
 const PENALTIES = {
-  overBudget: { goals: 3, budget: 3000 },
-  perKcal: 1,
-  perProteinGram: 20,
-  perRepeat: 1000,
+  goals: { perRepeat: 1000, perKcal: 1, perProteinGram: 20, overBudget: 3 },
+  budget: { perRepeat: 20_000, overBudget: 5000, perKcal: 0.05, perProteinGram: 1 },
 };
+
+type Penalties = (typeof PENALTIES)[Wishes['priority']];
 
 /** Makes the usual amount win where another size would do just as well. */
 const RESIZING_COST = 0.01;
@@ -38,16 +38,17 @@ function purseTotal({ period, range }: Purse): string {
   return period === 'day' ? 'day budget' : `${period} budget ${range.from}`;
 }
 
-function repeatBounds(allowances: Allowances): NamedBound[] {
+function repeatBounds(allowances: Allowances, penalties: Penalties): NamedBound[] {
   return allowances.map(([total, times]) => [
     total,
-    { max: Math.max(0, times), penalty: PENALTIES.perRepeat },
+    { max: Math.max(0, times), penalty: penalties.perRepeat },
   ]);
 }
 
 function goalBounds(
   { day, kcalAim, proteinGoal, reserved }: DayOutline,
   { logged, kept }: Outline,
+  penalties: Penalties,
 ): NamedBound[] {
   const had = totalsOf([...logged, ...kept].flatMap((sitting) => (sitting.day === day ? sitting.parts : [])));
   const toGo = (nutrient: 'kcal' | 'protein', amount: number): number =>
@@ -55,10 +56,10 @@ function goalBounds(
   const bounds: NamedBound[] = [];
   if (kcalAim !== null) {
     const [min, max] = [-1, 1].map((side) => toGo('kcal', kcalAim * (1 + side * KCAL_TOLERANCE)));
-    bounds.push(['kcal', { min, max, penalty: PENALTIES.perKcal }]);
+    bounds.push(['kcal', { min, max, penalty: penalties.perKcal }]);
   }
   if (proteinGoal !== null)
-    bounds.push(['protein', { min: toGo('protein', proteinGoal), penalty: PENALTIES.perProteinGram }]);
+    bounds.push(['protein', { min: toGo('protein', proteinGoal), penalty: penalties.perProteinGram }]);
   return bounds;
 }
 
@@ -69,6 +70,7 @@ export function planProblem(
   priority: Wishes['priority'],
 ): WeekProblem<DishOption> {
   const { habits, days, purses, logged, kept } = outline;
+  const penalties = PENALTIES[priority];
   const limits = repeatLimitsOf(outline, range);
   const dishes = [...new Set(days.flatMap(({ empty }) => empty.flatMap((slot) => slot.dishes)))];
   const averageMinor = totalsOf(dishes.flatMap(({ parts }) => parts)).costMinor / dishes.length || 1;
@@ -115,7 +117,7 @@ export function planProblem(
 
   function purseBound(purse: Purse): NamedBound {
     const leftMinor = Math.max(0, purse.budgetMinor - costWithin([...logged, ...kept], purse.range));
-    return [purseTotal(purse), { max: leftMinor / averageMinor, penalty: PENALTIES.overBudget[priority] }];
+    return [purseTotal(purse), { max: leftMinor / averageMinor, penalty: penalties.overBudget }];
   }
 
   const dayProblem = (outlined: DayOutline): DayProblem<DishOption> => ({
@@ -123,11 +125,11 @@ export function planProblem(
       .filter((slot) => slot.dishes.length > 0)
       .map((slot) => openSlot(slot, outlined.day)),
     bounds: new Map([
-      ...goalBounds(outlined, outline),
+      ...goalBounds(outlined, outline, penalties),
       ...purses
         .filter((purse) => purse.period === 'day' && purse.range.from === outlined.day)
         .map(purseBound),
-      ...repeatBounds(limits.onDay(outlined.day)),
+      ...repeatBounds(limits.onDay(outlined.day), penalties),
     ]),
   });
 
@@ -135,7 +137,7 @@ export function planProblem(
     days: days.map(dayProblem),
     shared: new Map([
       ...purses.filter(({ period }) => period !== 'day').map(purseBound),
-      ...repeatBounds(limits.inWeek),
+      ...repeatBounds(limits.inWeek, penalties),
     ]),
   };
 }

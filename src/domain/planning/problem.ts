@@ -29,15 +29,19 @@ export function totalsAdded(chosen: readonly Option[]): Map<string, number> {
   return totals;
 }
 
+export function penaltyOf(
+  { min = -Infinity, max = Infinity, penalty = Infinity }: Bound,
+  total: number,
+): number {
+  const outside = Math.max(min - total, total - max);
+  return outside > 0 ? outside * penalty : 0;
+}
+
 /** The cost of a choice, with the penalties of the bounds that it breaks. */
 export function scoreOf(chosen: readonly Option[], bounds: Bounds): number {
   const totals = totalsAdded(chosen);
   let score = chosen.reduce((sum, { cost }) => sum + cost, 0);
-  bounds.forEach(({ min = -Infinity, max = Infinity, penalty = Infinity }, key) => {
-    const total = totals.get(key) ?? 0;
-    const outside = Math.max(min - total, total - max);
-    if (outside > 0) score += outside * penalty;
-  });
+  bounds.forEach((bound, key) => (score += penaltyOf(bound, totals.get(key) ?? 0)));
   return score;
 }
 

@@ -1,6 +1,7 @@
 import type { Entry, Helping } from '../diary/entry';
 import type { Slot } from '../diary/meal';
-import { refKey } from '../food/food';
+import { refKey, type FoodChoice, type FoodRef } from '../food/food';
+import { foldText } from '../text/fold';
 import { mainFoodsOf, type DishPart } from './dish';
 
 /** All that the diary holds for one meal of one day. */
@@ -39,6 +40,20 @@ export function asPart(helping: Helping, batchRecipes: BatchRecipes): DishPart {
   const recipeId = source?.kind === 'batch' ? batchRecipes.get(source.id) : undefined;
   const ref = recipeId === undefined ? source : { kind: 'recipe' as const, id: recipeId };
   return { ...helping, foodKey: ref ? refKey(ref) : `typed:${name}` };
+}
+
+/** An imported entry has no food behind it. Where one of the person's own has its name, it is taken for that. */
+export function linkedByName(
+  entries: readonly Entry[],
+  foods: readonly FoodChoice<FoodRef>[],
+): readonly Entry[] {
+  if (entries.every(({ source, quantity }) => source || !quantity)) return entries;
+  const named = new Map(
+    foods.flatMap(({ origin, food }) => (origin.kind === 'batch' ? [] : [[foldText(food.name), origin]])),
+  );
+  return entries.map((entry) =>
+    entry.source || !entry.quantity ? entry : { ...entry, source: named.get(foldText(entry.name)) ?? null },
+  );
 }
 
 export function sittingsOf(entries: readonly Entry[], batchRecipes: BatchRecipes): Sitting[] {

@@ -2,7 +2,7 @@ import { MEALS, type Meal } from '../diary/meal';
 import type { DayProblem } from './day-problem';
 import type { DishOption } from './plan-problem';
 import { scoreOf } from './problem';
-import type { Pause } from './week-search';
+import type { Pause } from './day-search';
 
 type Menu = readonly DishOption[];
 type Day = DayProblem<DishOption>;

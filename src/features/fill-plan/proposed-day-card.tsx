@@ -1,6 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { nameOf } from '@/components/diary/helping-text';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { DayFigures } from '@/components/planning/day-figures';
@@ -43,9 +44,7 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
     const name = t(`common.meals.${meal}`);
     const slot = meals.find((each) => each.meal === meal);
     if (!slot) {
-      const names = logged
-        .find((sitting) => sitting.meal === meal)
-        ?.parts.map((part) => part.name || t('common.unnamed'));
+      const names = logged.find((sitting) => sitting.meal === meal)?.parts.map((part) => nameOf(part, t));
       return (
         <ListRow
           key={meal}

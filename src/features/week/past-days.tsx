@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { totalsNote } from '@/components/diary/helping-text';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { useGo } from '@/components/navigation/use-go';
@@ -29,8 +30,7 @@ export function PastDays({ week, targets }: { week: Week; targets: TargetHistory
         const budget = eaten.priced > 0 ? budgetOn(targets, day) : null;
         const note = dotted(
           budget !== null && t(`common.status.${budgetStatus(eaten.costMinor, budget)}`),
-          eaten.entries > 0 && eaten.unknown.kcal === 0 && format.energy(eaten.nutrients.kcal),
-          eaten.unpriced > 0 && t('common.unpriced', { count: eaten.unpriced }),
+          totalsNote(eaten, format, t),
           waiting > 0 && t('plan.week.waiting', { count: waiting }),
           entries.length === 0 && t('plan.week.nothingLogged'),
         );

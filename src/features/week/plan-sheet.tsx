@@ -67,7 +67,7 @@ export function PlanSheet({ place: { day, meal }, weekEntries, onClose }: Props)
       {meal && (
         <Column gap="none">
           {entries.map((entry) => (
-            <EntryRow key={entry.id} entry={entry} onOpen={() => setNext(entry)} />
+            <EntryRow key={entry.id} entry={entry} onOpen={setNext} />
           ))}
         </Column>
       )}
@@ -94,7 +94,9 @@ export function PlanSheet({ place: { day, meal }, weekEntries, onClose }: Props)
           )}
         {planned.length > 0 && action(Trash, t('plan.day.remove'), closing(remove), 'danger')}
       </Column>
-      {next === 'copy' && <CopySheet entries={entries} title={title} onClose={onClose} />}
+      {next === 'copy' && (
+        <CopySheet entries={entries} title={title} onClose={() => setNext(null)} onDone={onClose} />
+      )}
       {next && next !== 'copy' && <EntrySheet entry={next} onClose={onClose} />}
     </Sheet>
   );

@@ -1,13 +1,14 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBrowsableDays, useLinkedDay } from '@/components/diary/use-browsable-days';
 import { usePreferences } from '@/components/format/use-format';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { TabPage } from '@/components/navigation/tab-page';
 import { useGo } from '@/components/navigation/use-go';
 import { useRead } from '@/components/store/use-read';
 import { useToday } from '@/components/store/use-today';
-import { browsableDays, daysOf, isWithin, parseDay, weekOf } from '@/domain/days/day';
+import { daysOf, isWithin, weekOf } from '@/domain/days/day';
 import { plannablePart } from '@/domain/planning/reach';
 import { loadWeek } from '@/store/planning/week';
 import { loadTargets } from '@/store/settings/targets';
@@ -24,9 +25,9 @@ export function WeekScreen({ route }: ScreenProps<'Week'>): ReactNode {
   const go = useGo();
   const today = useToday();
   const { firstWeekday } = usePreferences();
-  const reach = browsableDays(today, null);
-  const linked = parseDay(route.params?.day ?? '');
-  const week = useRead(loadWeek, weekOf(linked && isWithin(linked, reach) ? linked : today, firstWeekday));
+  const reach = useBrowsableDays();
+  const linked = useLinkedDay(route.params?.day);
+  const week = useRead(loadWeek, weekOf(linked ?? today, firstWeekday));
   const targets = useRead(loadTargets);
   const [opened, setOpened] = useState<PlanPlace | null>(null);
   if (!week || !targets) return <TabPage />;
