@@ -10,9 +10,10 @@ export const BASKET_DAYS = 90;
 
 export const INFLATION_MONTHS = [3, 12] as const;
 
-/** A product that was eaten, as it is priced now and as it was priced then. */
+/** A food that was eaten, as it is priced now and as it was priced then. */
 export interface BasketItem {
-  readonly productId: string;
+  readonly key: string;
+  readonly productId: string | null;
   readonly amountMilli: Milli;
   readonly now: Food;
   readonly earlier: Food;

@@ -1,4 +1,5 @@
-import { addDays, addMonths, daysBetween, monthOf, weekOf, type DayKey, type DayRange } from '../days/day';
+import { addDays, addMonths, daysBetween, type DayKey, type DayRange } from '../days/day';
+import { periodOf } from '../periods/period';
 
 export const SPANS = ['week', 'month', 'year', 'all'] as const;
 
@@ -22,9 +23,7 @@ export interface Calendar {
 export const ALL_TIME: DayRange = { from: '0000-01-01' as DayKey, to: '9999-12-31' as DayKey };
 
 export function stepAround(step: Step, day: DayKey, firstWeekday: number): DayRange {
-  if (step === 'day') return { from: day, to: day };
-  if (step === 'week') return weekOf(day, firstWeekday);
-  if (step === 'month') return monthOf(day);
+  if (step !== 'year') return periodOf(step, day, firstWeekday);
   const year = day.slice(0, 4);
   return { from: `${year}-01-01` as DayKey, to: `${year}-12-31` as DayKey };
 }

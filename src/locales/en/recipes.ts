@@ -1,6 +1,5 @@
 export const recipes = {
   recipe: 'Recipe',
-  recipes: 'Recipes',
   newRecipe: 'New recipe',
   editRecipe: 'Edit recipe',
   search: 'Search recipes',
@@ -10,10 +9,8 @@ export const recipes = {
     text: 'Enter a dish once to see what a portion costs. Cook it, and its leftovers are one tap away on your day.',
   },
   makes: 'Makes {{amount}}',
-  energyPer: '{{energy}} in {{amount}}',
   costOf: 'Cost of {{amount}}',
   wholePot: 'Whole pot',
-  potCost: '{{cost}} for the whole pot',
   unpriced_one:
     '{{count, number}} ingredient has no full price, so this costs more than shown. Tap it below to add one.',
   unpriced_other:
@@ -42,6 +39,7 @@ export const recipes = {
     logOne: 'Log {{amount}} of {{name}}',
     logged: 'Added {{name}} to {{meal}}',
     log: 'Log some',
+    spread: 'Spread over days',
     finish: 'Mark as finished',
     throwAway: 'Throw the rest away',
     worth: 'What is left cost {{cost}} to make.',
@@ -51,7 +49,6 @@ export const recipes = {
     thrownAwayWithPlans: 'Threw away {{name}} and took it off your plan',
   },
   form: {
-    namePlaceholder: 'Chili con carne',
     portions: 'Portions',
     weight: 'Cooked weight',
     weightUnit: 'Unit of the cooked weight',
@@ -59,13 +56,11 @@ export const recipes = {
     yieldHint: 'With a cooked weight, you can also log it by weight.',
     needsYield: 'Enter the portions, the cooked weight, or both.',
     add: 'Add ingredients',
-    addOne: 'Add to recipe',
+    addOne: 'Add {{name}} to the recipe',
     pickHint: 'Type an amount with the food, such as "onion 150g", and press Enter.',
     added: 'Added {{amount}} {{name}}',
     count_one: '{{count, number}} ingredient',
     count_other: '{{count, number}} ingredients',
-    remove: 'Remove {{name}}',
-    removed: 'Removed {{name}}',
     none: 'Add at least one ingredient.',
     tooMany: 'A recipe can have at most {{max, number}} ingredients.',
     cycle: 'Recipes that contain this one are not listed.',

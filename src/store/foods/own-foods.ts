@@ -32,8 +32,8 @@ export async function loadOwnFoods(db: Db): Promise<OwnFood[]> {
   return [
     ...leftovers,
     ...products.map((product) => {
-      const { brand, photoFile, isRegular, lastUsedAt } = product;
-      return { ...productChoice(product), brand, photoFile, isRegular, lastUsedAt };
+      const { brand, photoFile, isRegular, lastUsedAt, builtInId, barcode } = product;
+      return { ...productChoice(product), brand, photoFile, isRegular, lastUsedAt, builtInId, barcode };
     }),
     ...recipesAtPrices(recipes, products).map(({ id, food, photoFile, lastUsedAt }): OwnFood => ({
       origin: { kind: 'recipe', id },

@@ -3,9 +3,13 @@ import { packageAmount } from '@/domain/food/amount';
 import type { BatchEnding } from '@/domain/recipes/batch';
 import { newId } from '../db/columns';
 import type { Tx } from '../db/store';
-import { deleteEntries, undoEntryChange, type EntryChange } from '../diary/entry-commands';
+import { changeEntries, deleteEntries, undoEntryChange, type EntryChange } from '../diary/entry-commands';
+import { entryOfRow } from '../diary/entry-rows';
+import { atCurrentPrices } from '../foods/current-foods';
 import { foodColumns } from '../foods/food-copy';
+import { servePlannedFrom } from '../planning/serve-planned';
 import { recordCooking } from '../stock/ingredient-uses';
+import { loadBatches } from './batch-queries';
 import { loadRecipe } from './recipe-queries';
 
 /** Makes a batch at today's prices. It takes its ingredients from home now, so its portions take none. */
@@ -28,11 +32,29 @@ export async function cookBatch(tx: Tx, recipeId: string): Promise<string> {
     })
     .execute();
   await recordCooking(tx, id, ingredients);
+  await servePlannedFrom(tx, id);
   return id;
 }
 
-/** Takes back the cooking. Portions that were logged meanwhile keep their figures. */
-export async function uncookBatch({ db }: Tx, id: string): Promise<void> {
+/** Takes back the cooking. Planned portions are of the recipe again, and eaten ones keep their figures. */
+export async function uncookBatch(tx: Tx, id: string): Promise<void> {
+  const { db } = tx;
+  const [batch] = await loadBatches(db, [id]);
+  const source = batch?.recipeId ? ({ kind: 'recipe', id: batch.recipeId } as const) : null;
+  const rows = await db
+    .selectFrom('entry')
+    .selectAll()
+    .where('batchId', '=', id)
+    .where('planned', '=', 1)
+    .execute();
+  const before = rows.map(entryOfRow);
+  await changeEntries(tx, {
+    before,
+    after: await atCurrentPrices(
+      db,
+      before.map((entry) => ({ ...entry, source })),
+    ),
+  });
   await db.deleteFrom('batch').where('id', '=', id).execute();
 }
 

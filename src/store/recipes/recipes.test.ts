@@ -232,6 +232,16 @@ describe('a batch', () => {
     expect(await taken()).toEqual([]);
   });
 
+  it('takes over the planned meals of its recipe, and Undo gives them back', async () => {
+    const { store, chili, left, entries } = await kitchen();
+    await logDish(store, chili, portions(2), { day: '2027-01-08' });
+    const planned = await entries();
+    const batch = await cook(store, chili);
+    expect([await left(), (await entries())[0].source]).toEqual([[4], batch]);
+    await store.write((tx) => uncookBatch(tx, batch.id));
+    expect(await entries()).toEqual(planned);
+  });
+
   it('is gone after three thirds, and back when one is deleted', async () => {
     const { store, chili, left } = await kitchen({ portions: 1 });
     const batch = await cook(store, chili);

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { quantityOf } from '@/domain/amounts/quantity';
 import { rankByValue } from '@/domain/trends/best-value';
 import { ALL_TIME, stepFor } from '@/domain/trends/period';
+import { importCsv } from '@test/support/csv';
 import { addProduct, grams, logProduct } from '@test/support/foods';
 import { addRecipe, cook, logDish, portions } from '@test/support/recipes';
 import { testClock, testStore } from '@test/support/test-store';
@@ -81,7 +82,9 @@ it('sees a shrunken pack as inflation, and leaves out what had no price then', a
   clock.set(today);
   await setPrice(store, pasta, 400, grams(400));
   for (const product of [pasta, await addProduct(store)]) await logProduct(store, product, grams(200));
-  expect(await store.read((db) => loadInflation(db, today))).toMatchObject([
+  expect(
+    await Promise.all([3, 12].map((months) => store.read((db) => loadInflation(db, today, months)))),
+  ).toMatchObject([
     {
       months: 3,
       earlierMinor: 160,
@@ -92,6 +95,26 @@ it('sees a shrunken pack as inflation, and leaves out what had no price then', a
     },
     { months: 12, change: null, leftOut: { length: 2 } },
   ]);
+});
+
+it('reads the prices of imported foods from their entries', async () => {
+  const { store } = await testStore();
+  const rows = [
+    '2026-09-20,lunch,Rice,100,g,0.20',
+    '2026-10-01,lunch,Rice,0.3,kg,0.60',
+    '2026-11-15,lunch,Rice,300,g,0.69',
+    '2027-01-02,lunch,rice,200,g,0.50',
+    '2027-01-03,lunch,Rice,100,g,',
+    '2027-01-03,lunch,Tea,1,cup,0.10',
+  ];
+  await importCsv(store, ['date,meal,name,quantity,unit,cost', ...rows].join('\n'));
+  // 600 g were eaten in the last 90 days, at 2.00 a kg then and 2.50 now.
+  expect(await store.read((db) => loadInflation(db, today, 3))).toMatchObject({
+    earlierMinor: 120,
+    nowMinor: 150,
+    compared: 1,
+    leftOut: [{ now: { name: 'Tea' } }],
+  });
 });
 
 it('accounts for all that was paid: eaten, thrown away or at home, cooked or not', async () => {

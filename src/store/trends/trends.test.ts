@@ -181,22 +181,23 @@ describe('over five seeded years', () => {
     const costOn = ({ id, prices }, on) =>
       amounts.get(id) * unitCost(prices.filter(({ day }) => day <= on).pop());
 
-    const inflation = await store.read((db) => loadInflation(db, today));
-    for (const [index, then] of ['2026-12-30', '2026-03-30'].entries()) {
+    for (const [months, then] of [
+      [3, '2026-12-30'],
+      [12, '2026-03-30'],
+    ]) {
+      const inflation = await store.read((db) => loadInflation(db, today, months));
       const [now, earlier] = [today, then].map((day) => add(basket.map((product) => costOn(product, day))));
       const rises = basket
         .map((product) => costOn(product, today) / costOn(product, then) - 1)
         .filter((rise) => rise >= 0.005);
-      expect(inflation[index]).toMatchObject({
+      expect(inflation).toMatchObject({
         nowMinor: Math.round(now),
         earlierMinor: Math.round(earlier),
         change: near(now / earlier - 1),
         compared: basket.length,
         leftOut: { length: amounts.size - basket.length },
       });
-      expect(inflation[index].rises.map(({ change }) => change)).toEqual(
-        rises.sort((a, b) => b - a).map(near),
-      );
+      expect(inflation.rises.map(({ change }) => change)).toEqual(rises.sort((a, b) => b - a).map(near));
     }
   });
 
