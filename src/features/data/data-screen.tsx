@@ -1,4 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CsvExport } from '@/components/csv/csv-export';
@@ -10,6 +11,8 @@ import { MAX_CSV_BYTES } from '@/domain/csv/limits';
 import { MAX_BACKUP_BYTES } from '@/store/backup/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { BackupCard } from './backup-card';
@@ -32,7 +35,7 @@ function ChooseCard({ chooseFile }: Pick<ChosenFile, 'chooseFile'>): ReactNode {
 }
 
 /** Checking, and a refusal, show at the foot of the screen, in view wherever the file or copy was chosen. */
-function Status({ chosen, checking }: ChosenFile): ReactNode {
+function Status({ chosen, checking, setChosen }: ChosenFile): ReactNode {
   const { t } = useTranslation();
   if (checking.done !== null)
     return (
@@ -40,9 +43,14 @@ function Status({ chosen, checking }: ChosenFile): ReactNode {
     );
   if (chosen?.kind !== 'refused') return null;
   return (
-    <Notice tone="danger" text={chosen.text}>
-      {chosen.detail ? <Text variant="note">{chosen.detail}</Text> : null}
-    </Notice>
+    <Row top gap="none">
+      <Column grow>
+        <Notice tone="danger" text={chosen.text}>
+          {chosen.detail ? <Text variant="note">{chosen.detail}</Text> : null}
+        </Notice>
+      </Column>
+      <IconButton icon={X} tone="quiet" label={t('common.close')} onPress={() => setChosen(null)} />
+    </Row>
   );
 }
 
@@ -54,7 +62,6 @@ export function DataScreen(): ReactNode {
   return (
     <StackPage title={t('storage.title')} footer={<Status {...file} />}>
       <BackupCard />
-      <ChooseCard chooseFile={file.chooseFile} />
       {chosen?.kind === 'preview' && (
         <RestoreSheet
           preview={chosen.preview}
@@ -68,6 +75,7 @@ export function DataScreen(): ReactNode {
       {chosen?.kind === 'csv' && (
         <CsvImport key={chosen.pickNumber} name={chosen.name} bytes={chosen.bytes} onClose={clear} />
       )}
+      <ChooseCard chooseFile={file.chooseFile} />
       <CopiesCard onChoose={file.chooseCopy} />
       <CsvExport />
       {chosen?.kind !== 'csv' && chosen?.kind !== 'restored' && <RecentImports />}

@@ -7,12 +7,12 @@ export const storage = {
     working: 'Making the backup',
     last: 'Last backup: {{day}}',
     never: 'No backup yet',
-    made: 'The backup is {{name}}. Make sure that it is saved somewhere other than this device.',
+    made: 'Backup made. Check that {{name}} is saved somewhere other than this device.',
     failed: 'The backup could not be made. Check that this device has free space, and try again.',
     tooLarge: 'The backup would be larger than {{megabytes, number}} MB. Remove some photos, and try again.',
   },
   reminder: {
-    text: 'A month of your entries is in no backup. If this device is lost, they are too.',
+    text: 'A month of your entries is not backed up. If you lose this device, you lose them too.',
     open: 'Make a backup',
     dismiss: 'Not now',
   },
@@ -25,7 +25,7 @@ export const storage = {
   },
   refused: {
     foreign:
-      'This is a ZIP archive or a workbook, and no backup of this app. Unpack it, or save it as CSV, and choose the CSV file.',
+      'This is a ZIP archive or a workbook, not a backup from this app. Unpack it, or save it as CSV, and choose the CSV file.',
     cutOff: 'This file is incomplete: its end is missing. Copy or download it again. Nothing was changed.',
     damaged: 'This backup is damaged, so nothing was changed. Try another one.',
     newer: 'This backup was made by a newer version of the app. Update the app, and try again.',
@@ -66,7 +66,7 @@ export const storage = {
   },
   copies: {
     title: 'Copies on this device',
-    text: 'The app makes these by itself, against mistakes. They are lost with the device, so they are no backup.',
+    text: 'The app keeps these in case of a mistake. They are lost with this device, so they do not replace a backup.',
     name: '{{day}}, {{time}}',
     daily: 'Daily copy',
     upgrade: 'Before an app update',

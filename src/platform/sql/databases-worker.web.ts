@@ -4,8 +4,10 @@ import { loadSqlite, openPool } from './load-sqlite.web';
 import { wasmSql } from './wasm-sql';
 import { answerCalls } from './worker-calls.web';
 
+let fileError: unknown;
+
 // SQLite loads at once. The files are opened by the first call, which the page sends when it has the lock.
-const sqlite = loadSqlite();
+const sqlite = loadSqlite((error) => (fileError = error));
 let opening: Promise<SAHPoolUtil> | undefined;
 const pool = (): Promise<SAHPoolUtil> => (opening ??= sqlite.then((loaded) => openPool(loaded, 'databases')));
 
@@ -35,7 +37,16 @@ const api = {
   pathOf,
   bytesOf: async (name: string): Promise<Uint8Array> => (await pool()).exportFile(`/${name}`),
   async execute(name: string, statement: string, parameters?: readonly SqlValue[]): Promise<SqlResult> {
-    return (connections.get(name) ?? (await connect(name))).execute(statement, parameters);
+    fileError = undefined;
+    try {
+      return await (connections.get(name) ?? (await connect(name))).execute(statement, parameters);
+    } catch (error) {
+      if (!fileError) throw error;
+      // In private browsing a full disk only cuts a write short, which the pool words like this.
+      throw new Error(
+        `${String(error)} (${String(fileError).replace('Unknown write() failure', 'No space')})`,
+      );
+    }
   },
   async close(name: string): Promise<void> {
     await connections.get(name)?.close();

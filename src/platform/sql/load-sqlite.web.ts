@@ -1,12 +1,12 @@
 import init, { type SAHPoolUtil, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 
-/** For workers only. */
-export function loadSqlite(): Promise<Sqlite3Static> {
+/** For workers only. SQLite calls every failure of a file an I/O error; `onFileError` hears the real one. */
+export function loadSqlite(onFileError: (error: unknown) => void = () => {}): Promise<Sqlite3Static> {
   // The other file systems would each start a worker, and warn that the page is not cross-origin isolated.
   const vfs = { kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-wl': true };
   Object.assign(globalThis, {
-    sqlite3ApiConfig: { disable: { vfs } },
+    sqlite3ApiConfig: { disable: { vfs }, error: (...parts: unknown[]) => onFileError(parts.pop()) },
     // Expo compiles `import.meta` to this, and sets it on the page alone.
     __ExpoImportMetaRegistry: { url: self.location.href },
   });
@@ -24,7 +24,7 @@ export async function openPool(sqlite: Sqlite3Static, name: string): Promise<SAH
   const options = {
     name,
     initialCapacity: 2,
-    verbosity: 0,
+    verbosity: 1,
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
   };

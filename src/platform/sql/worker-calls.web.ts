@@ -57,7 +57,7 @@ export function answerCalls<Api extends Methods<Api>>(api: Api): void {
       try {
         self.postMessage({ id, value: await api[method as keyof Api](...(args as never[])) });
       } catch (error) {
-        self.postMessage({ id, error: error instanceof Error ? error.message : String(error) });
+        self.postMessage({ id, error: String(error).replace(/^Error: /, '') });
       }
     });
   };

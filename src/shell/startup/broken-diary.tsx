@@ -15,7 +15,6 @@ import { Card } from '@/ui/card';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
 import type { Startup } from './start-diary';
@@ -75,7 +74,7 @@ export function BrokenDiary(props: Props): ReactNode {
   if (copies === null) return null;
   const kind = cause === null ? 'missing' : 'broken';
   return (
-    <Screen>
+    <>
       <EmptyState
         icon={CircleAlert}
         title={t(`storage.startup.${kind}.title`)}
@@ -103,6 +102,6 @@ export function BrokenDiary(props: Props): ReactNode {
         </>
       )}
       {replacement && <ReplaceSheet {...props} {...replacement} onCancel={() => setReplacement(null)} />}
-    </Screen>
+    </>
   );
 }

@@ -18,6 +18,27 @@ interface Props {
 
 const ICONS = { elsewhere: AppWindow, taken: AppWindow, newer: CircleArrowUp, noStorage: HardDrive };
 
+function Explanation({ startup }: { startup: Exclude<Props['startup'], { state: 'broken' }> }): ReactNode {
+  const { t } = useTranslation();
+  const kind = startup.state === 'elsewhere' && startup.wasTaken ? 'taken' : startup.state;
+  return (
+    <EmptyState
+      icon={ICONS[kind]}
+      title={t(`storage.startup.${kind}.title`)}
+      text={t(`storage.startup.${kind}.text`)}
+    >
+      {startup.state === 'elsewhere' && (
+        <Button label={t('storage.startup.takeOver')} onPress={startup.takeOver} />
+      )}
+      {startup.state === 'noStorage' && (
+        <Text variant="note" center selectable>
+          {startup.cause}
+        </Text>
+      )}
+    </EmptyState>
+  );
+}
+
 /** Why the diary is not open, and what can be done about it. */
 export function StartupNotice({ startup }: Props): ReactNode {
   const { t } = useTranslation();
@@ -30,24 +51,18 @@ export function StartupNotice({ startup }: Props): ReactNode {
   }, []);
 
   if (preferences === null) return null;
-  if (startup.state === 'broken') return <BrokenDiary {...startup} preferences={preferences} />;
-  const kind = startup.state === 'elsewhere' && startup.wasTaken ? 'taken' : startup.state;
+  const header = (
+    <Text variant="label" tone="quiet" role="heading" center>
+      {t('common.appName')}
+    </Text>
+  );
   return (
-    <Screen>
-      <EmptyState
-        icon={ICONS[kind]}
-        title={t(`storage.startup.${kind}.title`)}
-        text={t(`storage.startup.${kind}.text`)}
-      >
-        {startup.state === 'elsewhere' && (
-          <Button label={t('storage.startup.takeOver')} onPress={startup.takeOver} />
-        )}
-        {startup.state === 'noStorage' && (
-          <Text variant="note" center selectable>
-            {startup.cause}
-          </Text>
-        )}
-      </EmptyState>
+    <Screen header={header}>
+      {startup.state === 'broken' ? (
+        <BrokenDiary {...startup} preferences={preferences} />
+      ) : (
+        <Explanation startup={startup} />
+      )}
     </Screen>
   );
 }

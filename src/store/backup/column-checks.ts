@@ -69,7 +69,6 @@ const TEXT_CHECKS: readonly (readonly [RegExp, Check])[] = [
   [/(\.measure|Measure)$/, either(isServingMeasure, isOneOf('serving', 'package'))],
   [/\.food$/, isJsonOf(isFood)],
   [/\.portions$/, isJsonOf(isPortions)],
-  [/\.taken$/, isJsonOf(isIngredients)],
   [/\.photoFile$/, isPhotoName],
   [/\.barcode$/, matches(/^\d{14}$/)],
   [/\.labelBasis$/, isOneOf('per100', 'serving')],

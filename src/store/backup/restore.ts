@@ -8,7 +8,7 @@ import { summaryOf, type Summary } from './summary';
 
 const ATTACH = 'ATTACH ? AS incoming';
 
-/** Never fails, so that it can follow work that may have stopped before attaching. */
+/** Never fails, so that it can be run without knowing how far earlier work got. */
 async function detach(sql: Sql): Promise<void> {
   await Promise.allSettled([sql.execute('DETACH incoming')]);
 }
@@ -67,7 +67,10 @@ export async function restore(
   await incoming.addPhotos(between(0, 0.4, onProgress));
   const path = await databases.pathOf(incoming.name);
   // Queued together, so that no save can come between the copy and the swap.
-  const saving = store.alone((sql) => saveCopy(sql, databases, 'restore', clock.now()));
+  const saving = store.alone(async (sql) => {
+    await detach(sql);
+    return saveCopy(sql, databases, 'restore', clock.now());
+  });
   const swapping = store.write(async ({ db }) => {
     await saving;
     await swapRows(statementsOn(db), path, between(0.5, 1, onProgress));
