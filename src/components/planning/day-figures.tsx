@@ -5,9 +5,11 @@ import { budgetStatus } from '@/domain/budget/budget-status';
 import { budgetOn, goalsOn, type TargetHistory } from '@/domain/budget/targets';
 import type { DayKey } from '@/domain/days/day';
 import type { Totals } from '@/domain/diary/totals';
+import type { Minor } from '@/domain/money/money';
 import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
-import { Text, type Tone } from '@/ui/text';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
 import type { Colors } from '@/ui/tokens';
 import { NUTRIENT_FILLS, STATUS_FILLS, STATUS_TONES } from '../diary/colors';
 import { dotted } from '../format/formatter';
@@ -16,7 +18,6 @@ import { useFormat } from '../format/use-format';
 interface FigureProps {
   readonly value: string;
   readonly note: string;
-  readonly noteTone?: Tone;
   /** Null with no budget or goal. */
   readonly fraction: number | null;
   readonly color: keyof Colors;
@@ -24,18 +25,17 @@ interface FigureProps {
 }
 
 const styles = StyleSheet.create({
+  status: { maxWidth: '50%' },
   figures: { flexWrap: 'wrap' },
   figure: { flexGrow: 1, flexBasis: 76, minWidth: 'auto' },
 });
 
-function Figure({ value, note, noteTone, fraction, color, testID }: FigureProps): ReactNode {
+function Figure({ value, note, fraction, color, testID }: FigureProps): ReactNode {
   return (
     <Column gap="xs" style={styles.figure} testID={testID} accessible>
       <Text variant="strong">{value}</Text>
       {fraction !== null && <Meter thin fraction={fraction} color={color} />}
-      <Text variant="note" tone={noteTone}>
-        {note}
-      </Text>
+      <Text variant="note">{note}</Text>
     </Column>
   );
 }
@@ -46,12 +46,26 @@ interface Props {
   readonly targets: TargetHistory;
 }
 
+/** A day with no priced entry is not within its budget, it is unknown. */
+function budgetOf({ day, totals, targets }: Props): Minor | null {
+  return totals.priced > 0 ? budgetOn(targets, day) : null;
+}
+
+/** The colour of the day's cost, in words. */
+export function DayStatus(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const budget = budgetOf(props);
+  if (budget === null) return null;
+  const status = budgetStatus(props.totals.costMinor, budget);
+  return <Tag tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} style={styles.status} />;
+}
+
 /** A day's cost, energy and protein, each against the budget or goal that holds on that day. */
 export function DayFigures({ day, totals, targets }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { costMinor, nutrients, unknown, unpriced, priced, entries } = totals;
-  const budget = priced > 0 ? budgetOn(targets, day) : null;
+  const { costMinor, nutrients, unknown, unpriced, entries } = totals;
+  const budget = budgetOf({ day, totals, targets });
   const status = budget === null ? null : budgetStatus(costMinor, budget);
   const goals = goalsOn(targets, day);
   const leftMinor = (budget ?? 0) - costMinor;
@@ -75,7 +89,7 @@ export function DayFigures({ day, totals, targets }: Props): ReactNode {
                   amount: format.money(Math.abs(leftMinor)),
                 })
           }
-          noteTone={status ? STATUS_TONES[status] : undefined}
+
           fraction={budget && costMinor / budget}
           color={STATUS_FILLS[status ?? 'within']}
         />

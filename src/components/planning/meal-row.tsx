@@ -1,37 +1,88 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Helping } from '@/domain/diary/entry';
 import { totalsOf } from '@/domain/diary/totals';
-import { ListRow } from '@/ui/list-row';
-import { Tag } from '@/ui/tag';
+import { Column, Row } from '@/ui/layout';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { space } from '@/ui/tokens';
 import { briefCost, nameOf } from '../diary/helping-text';
 import { useFormat } from '../format/use-format';
 
 interface Props {
+  /** Which meal it is, and whatever else there is to say about it. */
+  readonly label: string;
   readonly helpings: readonly Helping[];
-  /** Which meal it is, and whatever else there is to say. */
-  readonly note: string;
+  /** Stands in where there are no helpings. */
+  readonly emptyText?: string;
+  /** Gives each food a line of its own, with its amount. */
   readonly withAmounts?: boolean;
+  /** For a meal that is shown only as a reminder. */
+  readonly quiet?: boolean;
   readonly onPress?: () => void;
+  /** A control of its own at the end, outside the row's tap area. */
   readonly action?: ReactNode;
   readonly testID?: string;
 }
 
+const useStyles = makeStyles((colors) => ({
+  row: { borderTopWidth: 1, borderTopColor: colors.well },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  name: { flexShrink: 1 },
+}));
+
 /** A whole meal on one row: its foods and what they cost together. */
-export function MealRow({ helpings, withAmounts, ...row }: Props): ReactNode {
+export function MealRow({
+  label,
+  helpings,
+  emptyText,
+  withAmounts,
+  quiet,
+  onPress,
+  action,
+  testID,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const totals = totalsOf(helpings);
-  const foods = helpings.map(({ name, quantity }) =>
-    withAmounts && quantity
-      ? t('plan.figures.foodAmount', { name, amount: format.quantity(quantity).replace(/ /g, '\u00a0') })
-      : nameOf({ name }, t),
+  const styles = useStyles();
+  const tone = quiet || helpings.length === 0 ? 'quiet' : 'text';
+  const foods = withAmounts ? (
+    helpings.map((helping, index) => (
+      <Row key={index} wrap>
+        <Text style={styles.name}>{nameOf(helping, t)}</Text>
+        {helping.quantity && <Text variant="note">{format.quantity(helping.quantity)}</Text>}
+      </Row>
+    ))
+  ) : (
+    <Text tone={tone}>{helpings.map((helping) => nameOf(helping, t)).join(', ') || emptyText}</Text>
+  );
+  const content = (
+    <>
+      <Column grow gap="none">
+        <Text variant="label" tone="quiet">
+          {label}
+        </Text>
+        {foods}
+      </Column>
+      {helpings.length > 0 && (
+        <Text variant="strong" tone={tone}>
+          {briefCost(totalsOf(helpings), format, t)}
+        </Text>
+      )}
+    </>
   );
   return (
-    <ListRow
-      {...row}
-      title={foods.join(withAmounts ? '\n' : ', ')}
-      value={totals.priced > 0 ? briefCost(totals, format, t) : <Tag label={t('common.noPrice')} />}
-    />
+    <Row gap="xs" style={styles.row}>
+      {onPress ? (
+        <Tap testID={testID} style={styles.body} onPress={onPress}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {action}
+    </Row>
   );
 }

@@ -34,7 +34,7 @@ export function Advice({ proposal: { scarceMeals, gaps, days } }: { proposal: Pr
           note={dishes === 0 ? t('plan.advice.noDishes') : t('plan.advice.fewDishes', { count: dishes })}
           onPress={() =>
             go.to('AddEntry', {
-              day: days.flatMap(({ meals }) => meals).find((slot) => slot.meal === meal)?.day,
+              day: days.flatMap(({ meals }) => meals).findLast((slot) => slot.meal === meal)?.day,
               meal,
             })
           }

@@ -1,10 +1,9 @@
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/diary/helping-text';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
-import { DayFigures } from '@/components/planning/day-figures';
+import { DayFigures, DayStatus } from '@/components/planning/day-figures';
 import { MealRow } from '@/components/planning/meal-row';
 import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
@@ -16,7 +15,6 @@ import { slotKey } from '@/domain/planning/sittings';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 interface Props {
@@ -44,15 +42,8 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
     const name = t(`common.meals.${meal}`);
     const slot = meals.find((each) => each.meal === meal);
     if (!slot) {
-      const names = logged.find((sitting) => sitting.meal === meal)?.parts.map((part) => nameOf(part, t));
-      return (
-        <ListRow
-          key={meal}
-          tone="quiet"
-          title={names?.join(', ') ?? ''}
-          note={dotted(name, t('plan.fill.inDiary'))}
-        />
-      );
+      const helpings = logged.find((sitting) => sitting.meal === meal)?.parts ?? [];
+      return <MealRow key={meal} quiet label={dotted(name, t('plan.fill.inDiary'))} helpings={helpings} />;
     }
     const { dish, isUsual, canBeFilled } = slot;
     const isKept = wishes.kept.has(slotKey(slot));
@@ -60,12 +51,11 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
       if (!isUsual && !canBeFilled) return null;
       const why = canBeFilled ? t('plan.fill.leftEmpty') : t('plan.fill.nothingKnown');
       return (
-        <ListRow
+        <MealRow
           key={meal}
-          tone="quiet"
-          title={why}
-          note={name}
-          chevron={canBeFilled}
+          label={name}
+          helpings={[]}
+          emptyText={why}
           onPress={canBeFilled ? () => onSwap(slot) : undefined}
         />
       );
@@ -77,7 +67,7 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
         withAmounts
         testID="proposed-meal"
         helpings={dish.parts}
-        note={dotted(name, dish.name, isLeftover && t('plan.fill.leftovers'), isKept && t('plan.fill.kept'))}
+        label={dotted(name, dish.name, isLeftover && t('plan.fill.leftovers'), isKept && t('plan.fill.kept'))}
         onPress={() => onSwap(slot)}
         action={
           <IconButton
@@ -95,7 +85,11 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
   }
 
   return (
-    <Card title={title} testID={`proposed-day-${day}`}>
+    <Card
+      title={title}
+      aside={<DayStatus day={day} totals={totals} targets={targets} />}
+      testID={`proposed-day-${day}`}
+    >
       {totals.entries > 0 && <DayFigures day={day} totals={totals} targets={targets} />}
       {misses !== '' && (
         <Text variant="note" tone="warning">

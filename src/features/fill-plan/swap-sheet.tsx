@@ -66,15 +66,15 @@ export function SwapSheet({ proposed, alternatives, wishes, onRevise, onClose }:
           </Row>
         </Column>
       )}
+      {heading(t('plan.swap.swapFor'))}
       <Column gap="none">
-        {heading(t('plan.swap.swapFor'))}
         {others.length === 0 && <Text>{t('plan.swap.noOthers')}</Text>}
         {others.map((other) => (
           <MealRow
             key={other.key}
             testID="swap-option"
             helpings={other.parts}
-            note={dotted(
+            label={dotted(
               other.name,
               other.totals.unknown.kcal === 0 && format.energy(other.totals.nutrients.kcal),
               other.totals.unknown.protein === 0 &&

@@ -56,6 +56,7 @@ export function Verdict({ input, proposal, wishes, onRevise }: Props): ReactNode
   const overspends = overspendLines(proposal, format, t);
   const misses = missLines(proposal, format, t);
   const [isOver, isMissed] = [overspends.length > 0, misses.length > 0];
+  const leavesRoom = proposal.days.some(({ reservedKcal }) => reservedKcal > 0);
   const isTradeOff = hasAims && (isOver || wishes.priority === 'budget');
   const isOnlyOneMet = isOver !== isMissed && isMissed === (wishes.priority === 'budget');
   return (
@@ -73,7 +74,13 @@ export function Verdict({ input, proposal, wishes, onRevise }: Props): ReactNode
         </Notice>
       ) : (
         <Text variant="label" tone="accent" role="status">
-          {t(goals.kcal === null && goals.protein === null ? 'plan.verdict.cheapest' : 'plan.verdict.met')}
+          {t(
+            goals.kcal === null && goals.protein === null
+              ? 'plan.verdict.cheapest'
+              : leavesRoom
+                ? 'plan.verdict.metWithRoom'
+                : 'plan.verdict.met',
+          )}
         </Text>
       )}
       {isTradeOff && (

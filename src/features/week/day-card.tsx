@@ -1,12 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
-import { useGo } from '@/components/navigation/use-go';
-import { DayFigures } from '@/components/planning/day-figures';
+import { DayFigures, DayStatus } from '@/components/planning/day-figures';
 import { MealRow } from '@/components/planning/meal-row';
 import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
@@ -15,10 +13,9 @@ import type { Entry } from '@/domain/diary/entry';
 import { MEALS } from '@/domain/diary/meal';
 import { totalsOf } from '@/domain/diary/totals';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
+import { EmptySlots } from './empty-slots';
 import type { PlanPlace } from './plan-sheet';
 
 interface Props {
@@ -33,9 +30,9 @@ const styles = StyleSheet.create({ figures: { paddingBottom: space.sm } });
 export function DayCard({ day, entries, targets, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const go = useGo();
   const title = format.nearDay(day, useToday());
   const meals = MEALS.map((meal) => ({ meal, helpings: entries.filter((entry) => entry.meal === meal) }));
+  const totals = totalsOf(entries);
   const empty = meals.filter(({ helpings }) => helpings.length === 0);
   return (
     <Card
@@ -43,17 +40,20 @@ export function DayCard({ day, entries, targets, onOpen }: Props): ReactNode {
       title={title}
       testID={`plan-day-${day}`}
       aside={
-        <IconButton
-          icon={Ellipsis}
-          tone="quiet"
-          label={t('plan.day.more', { day: title })}
-          onPress={() => onOpen({ day })}
-        />
+        <>
+          <DayStatus day={day} totals={totals} targets={targets} />
+          <IconButton
+            icon={Ellipsis}
+            tone="quiet"
+            label={t('plan.day.more', { day: title })}
+            onPress={() => onOpen({ day })}
+          />
+        </>
       }
     >
       {entries.length > 0 && (
         <View style={styles.figures}>
-          <DayFigures day={day} totals={totalsOf(entries)} targets={targets} />
+          <DayFigures day={day} totals={totals} targets={targets} />
         </View>
       )}
       {meals.map(
@@ -63,7 +63,7 @@ export function DayCard({ day, entries, targets, onOpen }: Props): ReactNode {
               key={meal}
               testID="plan-meal"
               helpings={helpings}
-              note={dotted(
+              label={dotted(
                 t(`common.meals.${meal}`),
                 helpings.every(({ planned }) => !planned) && t('plan.day.eaten'),
               )}
@@ -71,19 +71,7 @@ export function DayCard({ day, entries, targets, onOpen }: Props): ReactNode {
             />
           ),
       )}
-      {empty.length > 0 && (
-        <Row wrap>
-          {empty.map(({ meal }) => (
-            <Chip
-              key={meal}
-              icon={Plus}
-              label={t(`common.meals.${meal}`)}
-              aria-label={t(`plan.day.add.${meal}`, { day: title })}
-              onPress={() => go.to('AddEntry', { day, meal })}
-            />
-          ))}
-        </Row>
-      )}
+      <EmptySlots day={day} dayName={title} meals={empty.map(({ meal }) => meal)} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useGo } from '@/components/navigation/use-go';
 import { useRead } from '@/components/store/use-read';
 import { useToday } from '@/components/store/use-today';
 import { useSave } from '@/components/store/use-write';
-import type { DayRange } from '@/domain/days/day';
+import { addDays, type DayRange } from '@/domain/days/day';
 import { mealCount } from '@/domain/planning/sittings';
 import { repeatWeek } from '@/store/planning/plan-commands';
 import { loadRepeatOffers, type RepeatOffer } from '@/store/planning/week';
@@ -51,7 +51,9 @@ export function RepeatSheet({ week, onClose }: Props): ReactNode {
             chevron
             title={
               offer.source.from === week.from
-                ? t('plan.repeat.onward', { week: format.dayRange(offer.target) })
+                ? t('plan.repeat.onward', {
+                    date: format.day(addDays(week.from, 7 * offer.weeksLater), 'dayMonth'),
+                  })
                 : t('plan.repeat.fromBefore')
             }
             note={t('plan.meals', { count: offer.meals })}

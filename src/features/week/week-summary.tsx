@@ -13,8 +13,8 @@ import { addDays, type DayRange } from '@/domain/days/day';
 import { totalsOf } from '@/domain/diary/totals';
 import { weekBudget } from '@/domain/periods/week-budget';
 import type { Week } from '@/store/planning/week';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
@@ -32,9 +32,10 @@ export function WeekSummary({ week: { range, entries }, targets, reach }: Props)
   const format = useFormat();
   const go = useGo();
   const [isRepeating, setRepeating] = useState(false);
-  const { costMinor, unpriced } = totalsOf(entries);
+  const { costMinor, priced, unpriced } = totalsOf(entries);
   const plannedMinor = totalsOf(entries.filter(({ planned }) => planned)).costMinor;
   const budget = weekBudget(targets, range);
+  const status = budget !== null && priced > 0 ? budgetStatus(costMinor, budget) : null;
   const [before, after] = [addDays(range.from, -1), addDays(range.to, 1)];
   return (
     <Card rows testID="week-summary">
@@ -61,7 +62,7 @@ export function WeekSummary({ week: { range, entries }, targets, reach }: Props)
             {format.money(costMinor)}
           </Text>
           {budget !== null && (
-            <Text variant="label" tone={STATUS_TONES[budgetStatus(costMinor, budget)]} testID="week-status">
+            <Text variant="label" tone={status ? STATUS_TONES[status] : 'quiet'} testID="week-status">
               {t(costMinor > budget ? 'plan.week.over' : 'plan.week.left', {
                 amount: format.money(Math.abs(budget - costMinor)),
                 budget: format.money(budget),
@@ -69,26 +70,22 @@ export function WeekSummary({ week: { range, entries }, targets, reach }: Props)
             </Text>
           )}
         </Row>
-        {budget !== null && (
-          <Meter fraction={costMinor / budget} color={STATUS_FILLS[budgetStatus(costMinor, budget)]} />
-        )}
-        <Row wrap spread>
+        {budget !== null && <Meter fraction={costMinor / budget} color={STATUS_FILLS[status ?? 'within']} />}
+        <Column gap="xs">
           <Text variant="note">
             {entries.length === 0
               ? t('plan.week.empty')
               : dotted(
+                  status && t(`common.status.${status}`),
                   t('plan.week.eaten', { amount: format.money(costMinor - plannedMinor) }),
                   t('plan.week.planned', { amount: format.money(plannedMinor) }),
                   unpriced > 0 && t('common.unpriced', { count: unpriced }),
                 )}
           </Text>
-          <Button
-            kind="plain"
-            icon={Repeat}
-            label={t('plan.repeat.title')}
-            onPress={() => setRepeating(true)}
-          />
-        </Row>
+          <Row>
+            <Chip icon={Repeat} label={t('plan.repeat.title')} onPress={() => setRepeating(true)} />
+          </Row>
+        </Column>
       </Column>
       {isRepeating && <RepeatSheet week={range} onClose={() => setRepeating(false)} />}
     </Card>

@@ -12,7 +12,6 @@ export const plan = {
   figures: {
     ofEnergy: 'of {{goal}}',
     ofProtein: 'of {{goal}} protein',
-    foodAmount: '{{name}}, {{amount}}',
     unknown_one: '{{count, number}} entry lacks nutrients',
     unknown_other: '{{count, number}} entries lack nutrients',
   },
@@ -52,7 +51,7 @@ export const plan = {
     title: 'Repeat a week',
     hint: 'Meals go into empty slots only, at today’s prices.',
     fromBefore: 'Copy the week before into this one',
-    onward: 'Copy this week to {{week}}',
+    onward: 'Copy to the week of {{date}}',
     nothing:
       'There is nothing to copy into an empty slot. Log or plan some meals first, or go to a week that has some.',
   },
@@ -93,7 +92,7 @@ export const plan = {
       text: 'Your usual meals are in the plan already. Remove one to get a proposal for it.',
     },
     tooFew: {
-      title: 'Show it what you eat first',
+      title: 'First, a few meals to learn from',
       text: 'Plans are made from meals that you have logged, planned or saved, and from your recipes, where every food has a price. One breakfast, one lunch and one dinner are enough to start.',
     },
   },
@@ -107,6 +106,7 @@ export const plan = {
   },
   verdict: {
     met: 'Meets your goals at the lowest cost found.',
+    metWithRoom: 'Fits your goals at the lowest cost found, with room left for the meals it cannot count.',
     cheapest: 'Your usual meals at the lowest cost found.',
     notBoth: 'With these meals, your goals and your budget cannot both be met.',
     closest: 'This is as close as these meals come.',

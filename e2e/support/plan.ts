@@ -1,0 +1,50 @@
+import { PANTRY, planInput } from '../../test/support/eaters';
+import { importCsv } from './csv';
+import { button, field, tab } from './diary';
+import { expect } from './test';
+
+export const planDay = (page, day) => page.getByTestId(`plan-day-${day}`);
+export const proposedDay = (page, day) => page.getByTestId(`proposed-day-${day}`);
+
+/** Takes the text of each field by its label, such as { 'Weekly budget': '40' }. It stays on Settings. */
+export async function setTargets(page, targets) {
+  await tab(page, 'Settings').click();
+  for (const [label, text] of Object.entries(targets)) {
+    await field(page, label).fill(text);
+    await field(page, label).press('Enter');
+    await expect(field(page, label)).toHaveAccessibleDescription(/Saved/);
+  }
+}
+
+/** Imports the made-up pantry and four weeks of an eater's diary, and ends on the Day screen. */
+export async function importEater(page, eater) {
+  const csv = (heading, rows) => [heading, ...rows.map((cells) => cells.join())].join('\n');
+  const money = (minor) => (minor === null ? '' : (minor / 100).toFixed(2));
+  const products = PANTRY.map(({ food: { name, pack, priceMinor, nutrients } }) => [
+    name,
+    pack.count,
+    pack.measure,
+    money(priceMinor),
+    nutrients.kcal,
+    nutrients.protein,
+  ]);
+  const entries = planInput(eater, { days: 28 }).entries.map(
+    ({ day, meal, name, quantity, costMinor, nutrients }) => [
+      day,
+      meal,
+      name,
+      quantity?.count,
+      quantity?.measure,
+      money(costMinor),
+      nutrients.kcal?.toFixed(1),
+      nutrients.protein?.toFixed(1),
+    ],
+  );
+  await importCsv(
+    page,
+    csv('name,package size,unit,price,kcal,protein', products),
+    csv('date,meal,name,quantity,unit,cost,kcal,protein', entries),
+  );
+  await page.goto('/');
+  await expect(button(page, 'Quick add')).toBeVisible();
+}
