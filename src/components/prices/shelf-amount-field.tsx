@@ -34,6 +34,7 @@ export function ShelfAmountField({
   const { format, measureSystem } = usePreferences();
   const measures = shelfMeasures(food, measureSystem, value.measure).filter(allows);
   const state = soldAs(food);
+  const measureText = format.measure(value.measure);
   return (
     <Column gap="xs">
       <Field
@@ -41,7 +42,7 @@ export function ShelfAmountField({
         keypad="amount"
         selectTextOnFocus
         value={value.count}
-        suffix={format.measure(value.measure)}
+        suffix={state ? t(`shopping.${state}Amount`, { amount: measureText }) : measureText}
         hint={state ? t(`shopping.${state}`) : undefined}
         error={problem && format.problem(problem, format.number(MAX_PACK_COUNT))}
         onChangeText={(count) => onChange({ ...value, count })}

@@ -18,7 +18,7 @@ export function ListSummary({ list }: { list: StoredList }): ReactNode {
   const { covers, lines, shop, unpriced } = list;
   const toBuy = lines.filter(({ ticked }) => !ticked).length;
   const shops = [...new Set([...list.shops.map((total) => total.shop), shop ?? ''])].filter(Boolean).sort();
-  const rival = list.shops.find((total) => total.shop !== shop);
+  const rival = list.shops.find((total) => total.shop !== shop && total.totalMinor !== list.totalMinor);
   const days =
     covers && [...new Set([covers.from, covers.to])].map((day) => format.day(day, 'dayMonth')).join(' – ');
   return (

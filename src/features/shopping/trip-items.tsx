@@ -11,7 +11,6 @@ import { loadProducts } from '@/store/products/product-queries';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { lazyPart } from '@/ui/lazy-part';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Tag } from '@/ui/tag';
@@ -20,16 +19,18 @@ import { PurchaseSheet } from './purchase-sheet';
 import { boughtText, paidText } from './purchase-text';
 import type { TripItems } from './use-trip-items';
 
-const ProductScanner = lazyPart(
-  async () => (await import('@/components/scanner/product-scanner')).ProductScanner,
-);
+interface Props {
+  readonly items: TripItems;
+  readonly scanning: boolean;
+  readonly onScanning: (scanning: boolean) => void;
+}
 
 /** What was bought on a trip, and the ways to add to it. */
-export function TripItemsCard({ items }: { items: TripItems }): ReactNode {
+export function TripItemsCard({ items, scanning, onScanning }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { purchases, open } = items;
-  const [adding, setAdding] = useState<'search' | 'scan' | null>(null);
+  const [searching, setSearching] = useState(false);
   const products = useRead(
     loadProducts,
     purchases.flatMap(({ productId }) => productId ?? []),
@@ -78,27 +79,27 @@ export function TripItemsCard({ items }: { items: TripItems }): ReactNode {
             kind="tonal"
             icon={Plus}
             label={t('shopping.list.addItem')}
-            onPress={() => setAdding('search')}
+            onPress={() => {
+              onScanning(false);
+              setSearching(true);
+            }}
           />
           <Button
             grow
             kind="tonal"
             icon={ScanBarcode}
-            label={t(adding === 'scan' ? 'shopping.trip.stopScanning' : 'shopping.list.scan')}
-            onPress={() => setAdding(adding === 'scan' ? null : 'scan')}
+            label={t(scanning ? 'shopping.trip.stopScanning' : 'shopping.list.scan')}
+            onPress={() => onScanning(!scanning)}
           />
         </Row>
-        {adding === 'scan' && (
-          <ProductScanner returnTo="Trip" paused={open !== null} onProduct={items.addProduct} />
-        )}
       </Card>
-      {adding === 'search' ? (
+      {searching ? (
         <Sheet
           tall
           title={t('shopping.list.addItem')}
           subtitle={total ? dotted(t('shopping.trip.items', { count: purchases.length }), total) : undefined}
-          onClose={() => setAdding(null)}
-          footer={<Button label={t('common.done')} onPress={() => setAdding(null)} />}
+          onClose={() => setSearching(false)}
+          footer={<Button label={t('common.done')} onPress={() => setSearching(false)} />}
         >
           <ProductPicker resetKey={purchases.length} onPick={items.addProduct} onText={items.addText} />
           {itemSheet}

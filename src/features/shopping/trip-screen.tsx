@@ -24,11 +24,16 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
+import { lazyPart } from '@/ui/lazy-part';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 import { TripItemsCard } from './trip-items';
 import { useFirstPrices } from './use-first-prices';
 import { useTripItems } from './use-trip-items';
+
+const ProductScanner = lazyPart(
+  async () => (await import('@/components/scanner/product-scanner')).ProductScanner,
+);
 
 interface FormProps {
   readonly id?: string;
@@ -51,6 +56,7 @@ function TripForm({ id, trip, savedProductId }: FormProps): ReactNode {
   });
   const [form, setForm] = useState(initial);
   const [tried, setTried] = useState(false);
+  const [scanning, setScanning] = useState(false);
   const items = useTripItems(initial.purchases, form.shopName, form.day);
   const { purchases } = items;
   const firstPrices = useFirstPrices(purchases);
@@ -70,6 +76,7 @@ function TripForm({ id, trip, savedProductId }: FormProps): ReactNode {
 
   function submit(): void {
     setTried(true);
+    setScanning(false);
     const shop = parseShopName(form.shopName);
     if (!receipt.ok || !shop.ok || isEmpty) return;
     save(
@@ -104,25 +111,29 @@ function TripForm({ id, trip, savedProductId }: FormProps): ReactNode {
         </>
       }
     >
-      <Card>
-        <Field
-          large={purchases.length === 0}
-          autoFocus={!id}
-          keypad="decimal"
-          label={t('shopping.trip.receipt')}
-          hint={t(purchases.length > 0 ? 'shopping.trip.receiptOptional' : 'shopping.trip.receiptEnough')}
-          suffix={format.currency.symbol}
-          value={form.receiptText}
-          error={(tried && receiptError) || null}
-          onChangeText={(receiptText) => setForm({ ...form, receiptText })}
-          onSubmitEditing={submit}
-        />
+      {scanning ? (
+        <ProductScanner returnTo="Trip" paused={items.open !== null} onProduct={items.addProduct} />
+      ) : (
+        <Card>
+          <Field
+            large={purchases.length === 0}
+            autoFocus={!id && purchases.length === 0}
+            keypad="decimal"
+            label={t('shopping.trip.receipt')}
+            hint={t(purchases.length > 0 ? 'shopping.trip.receiptOptional' : 'shopping.trip.receiptEnough')}
+            suffix={format.currency.symbol}
+            value={form.receiptText}
+            error={(tried && receiptError) || null}
+            onChangeText={(receiptText) => setForm({ ...form, receiptText })}
+            onSubmitEditing={submit}
+          />
 
-        <ShopChoice value={form.shopName} onChange={(shopName) => setForm({ ...form, shopName })}>
-          <DayChip value={form.day} onChange={(day) => setForm({ ...form, day })} />
-        </ShopChoice>
-      </Card>
-      <TripItemsCard items={items} />
+          <ShopChoice value={form.shopName} onChange={(shopName) => setForm({ ...form, shopName })}>
+            <DayChip value={form.day} onChange={(day) => setForm({ ...form, day })} />
+          </ShopChoice>
+        </Card>
+      )}
+      <TripItemsCard items={items} scanning={scanning} onScanning={setScanning} />
       {firstPrices.question && <Card rows>{firstPrices.question}</Card>}
       {guard.question}
     </StackPage>
