@@ -1,12 +1,14 @@
 import { countOf } from '@/domain/amounts/count';
 import { quantityOf } from '@/domain/amounts/quantity';
-import { addDays } from '@/domain/days/day';
+import { addDays, weekOf } from '@/domain/days/day';
 import { productChoice, productDetails } from '@/domain/food/product';
 import { importReading, undoImport } from '@/store/csv/import-commands';
 import { setMark } from '@/store/db/marks';
 import * as entries from '@/store/diary/entry-commands';
 import { deleteSavedMeal, saveMeal } from '@/store/diary/saved-meals';
 import { loadCurrentFoods } from '@/store/foods/current-foods';
+import { planHelpings, repeatWeek } from '@/store/planning/plan-commands';
+import { addPrice, undoAddPrice } from '@/store/prices/add-price';
 import { recordPrices } from '@/store/prices/price-commands';
 import { correctPrice, deletePrice, restorePrice } from '@/store/prices/price-corrections';
 import { confirmItemPart } from '@/store/products/barcode-matches';
@@ -21,6 +23,7 @@ import { changeCurrency } from '@/store/settings/currency-change';
 import { updateSettings } from '@/store/settings/settings';
 import { setBudget, setGoal } from '@/store/settings/targets';
 import { finishShopping, undoFinishShopping } from '@/store/shopping/finish-shopping';
+import { priceEntriesOf } from '@/store/shopping/first-prices';
 import * as list from '@/store/shopping/list-commands';
 import { deleteTrip, restoreTrip, saveTrip } from '@/store/shopping/trip-commands';
 import { markUsedUp, setAmountLeft, throwAway, undoStockCorrection } from '@/store/stock/stock-commands';
@@ -83,6 +86,7 @@ export async function runEveryCommand(
   await run(entries.undoEntryChange, await run(entries.deleteEntries, idsOf(logged)));
   await run(saveProduct, unpriced.id, sauce(205), null);
   await run(undoFillingIn, await run(fillIn, { kind: 'product', id: unpriced.id }, 'cost'));
+  await run(entries.undoEntryChange, await run(priceEntriesOf, [unpriced.id]));
   await run(mendEntries, unpriced.id, 'price');
 
   const recipeOf = (name, ...parts) => ({
@@ -103,6 +107,8 @@ export async function runEveryCommand(
   await run(entries.logFood, lunch(today), await choice(bake), portions(1));
   await run(reopenBatch, batch.id, await run(endBatch, batch.id, 'thrownAway'));
   await run(deleteRecipe, feast);
+  await run(planHelpings, [{ ...logged.after[0], meal: 'dinner' }]);
+  await run(repeatWeek, weekOf(today, 1), 1);
 
   const seen = {
     priceMinor: 379,
@@ -113,6 +119,7 @@ export async function runEveryCommand(
     isOffer: false,
   };
   const [priceId] = await run(recordPrices, [{ ...seen, productId: pasta.id }]);
+  await run(undoAddPrice, await run(addPrice, { ...seen, productId: unpriced.id }));
   await run(correctPrice, { ...seen, id: priceId, priceMinor: 359 });
   await run(restorePrice, await run(deletePrice, priceId));
 
@@ -121,7 +128,8 @@ export async function runEveryCommand(
   await run(list.addProductToList, unpriced.id);
   const line = await run(list.putInBasket, pasta.id);
   await run(list.tickLine, line, false);
-  await run(list.editLine, line, { ...line, quantity: packs(3), priceMinor: 399 }, true);
+  await run(list.editLine, line, { ...line, quantity: packs(3), priceMinor: 399 });
+  await run(list.tickAll, [line]);
   await run(list.restoreItems, await run(list.removeLine, unpriced.id));
   await run(undoFinishShopping, await run(finishShopping, { shop: 'Market', receiptMinor: 1250 }));
   const trip = await run(saveTrip, {
@@ -132,6 +140,7 @@ export async function runEveryCommand(
   });
   await run(restoreTrip, await run(deleteTrip, trip));
 
+  await run(list.coverAtHome, { ...line, plannedMilli: 900_000 });
   await run(setAmountLeft, pasta.id, grams(300));
   await run(throwAway, pasta.id, grams(50));
   await run(undoStockCorrection, await run(markUsedUp, pasta.id));
