@@ -44,7 +44,7 @@ test('the form points at each mistake, keeps what was typed, and saves once', as
   await expect(page.getByText(/there may be a typo/)).toBeVisible();
   await button(page, 'Save').dblclick();
 
-  await expect(page.getByTestId('product-row')).toHaveText([/Honey.*1 1\/2 lb.*\$1\.51/, /Pasta/]);
+  await expect(page.getByTestId('product-row')).toHaveText([/Honey.*\$1\.51.*1 1\/2 lb/, /Pasta/]);
   await page.getByRole('checkbox', { name: 'Regulars' }).click();
   await expect(page.getByTestId('product-row')).toHaveText([/Honey/]);
   await page.getByRole('checkbox', { name: 'Regulars' }).click();

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { codeOf, gtinOfSighting, type Sighting } from '@/domain/barcodes/code';
 import { frameAgreement } from '@/domain/barcodes/frame-agreement';
 import type { Gtin } from '@/domain/barcodes/gtin';
-import { BARCODE_TYPES } from '@/platform/camera';
+import { BARCODE_TYPES, holdCamera } from '@/platform/camera';
 import { hapticTick } from '@/platform/haptics';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -53,6 +53,7 @@ export function Viewfinder({ lastRead, paused, onRead, onFailed }: Props): React
   const { t } = useTranslation();
   const styles = useStyles();
   const [torch, setTorch] = useState(false);
+  useEffect(() => holdCamera(), []);
   const agrees = useRef(frameAgreement());
   // In a browser the camera keeps the first handler that it is given.
   const onSighting = useRef<(sighting: Sighting) => void>(null);

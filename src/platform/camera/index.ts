@@ -13,3 +13,8 @@ export async function openCameraSettings(): Promise<boolean> {
   await Linking.openSettings();
   return true;
 }
+
+/** Marks the camera as in use, and gives the way to release it. On a phone its view sees to that. */
+export function holdCamera(): () => void {
+  return () => {};
+}

@@ -23,3 +23,29 @@ export async function loadDecoder(): Promise<void> {
 export async function openCameraSettings(): Promise<boolean> {
   return false;
 }
+
+// expo-camera never stops a stream that arrives after its view is gone, which leaves the camera's light on.
+// It does not hand its streams out either, so they are caught as they are opened.
+const streams: MediaStream[] = [];
+let isHeld = false;
+
+function stopStreams(): void {
+  for (const stream of streams.splice(0)) stream.getTracks().forEach((track) => track.stop());
+}
+
+const { mediaDevices } = navigator;
+const openStream = mediaDevices.getUserMedia.bind(mediaDevices);
+mediaDevices.getUserMedia = async (constraints) => {
+  const stream = await openStream(constraints);
+  streams.push(stream);
+  if (!isHeld) stopStreams();
+  return stream;
+};
+
+export function holdCamera(): () => void {
+  isHeld = true;
+  return () => {
+    isHeld = false;
+    stopStreams();
+  };
+}

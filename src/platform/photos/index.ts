@@ -10,3 +10,8 @@ export async function photoUri(_photos: Files, name: string): Promise<string | n
 export function bytesAt(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes();
 }
+
+/** Removes a working copy from the cache. */
+export function discard(uri: string): void {
+  new File(uri).delete();
+}

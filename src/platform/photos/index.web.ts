@@ -15,7 +15,9 @@ export async function photoUri(photos: Files, name: string): Promise<string | nu
 }
 
 export async function bytesAt(uri: string): Promise<Uint8Array> {
-  const bytes = await (await fetch(uri)).arrayBuffer();
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
+export function discard(uri: string): void {
   URL.revokeObjectURL(uri);
-  return new Uint8Array(bytes);
 }

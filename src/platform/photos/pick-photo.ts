@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { bytesAt } from './index';
+import { bytesAt, discard } from './index';
 
 const MAX_SIDE_PIXELS = 1024;
 const JPEG_QUALITY = 0.7;
@@ -14,7 +14,7 @@ async function toSmallJpeg(uri: string): Promise<Uint8Array> {
     const image = await context.renderAsync();
     const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
-    return await bytesAt(jpeg.uri);
+    return await bytesAt(jpeg.uri).finally(() => discard(jpeg.uri));
   } finally {
     context.release();
   }
@@ -25,5 +25,6 @@ export async function pickPhoto(source: PhotoSource): Promise<Uint8Array | 'canc
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const photo = (await launch({ mediaTypes: ['images'] })).assets?.[0];
-  return photo ? toSmallJpeg(photo.uri) : 'cancelled';
+  // The picker hands over a full-size copy, which still has its location.
+  return photo ? toSmallJpeg(photo.uri).finally(() => discard(photo.uri)) : 'cancelled';
 }
