@@ -48,3 +48,9 @@ export async function importEater(page, eater) {
   await page.goto('/');
   await expect(button(page, 'Quick add')).toBeVisible();
 }
+
+export const planMeal = (page, day, meal) =>
+  planDay(page, day).getByTestId('plan-meal').filter({ hasText: meal });
+
+/** A day of the open calendar, such as "January 12". */
+export const calendarDay = (page, date) => page.getByRole('dialog').getByRole('button', { name: `${date},` });
