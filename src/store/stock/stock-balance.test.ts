@@ -6,8 +6,9 @@ import { atHome, buy, packs } from '@test/support/shopping';
 import { testStore } from '@test/support/test-store';
 import { quantityOf } from '@/domain/amounts/quantity';
 import { addDays } from '@/domain/days/day';
+import { helpingOf } from '@/domain/diary/entry';
 import { productChoice } from '@/domain/food/product';
-import { deleteEntries, logFood } from '../diary/entry-commands';
+import { deleteEntries, logInSlot } from '../diary/entry-commands';
 import { loadCurrentPrices } from '../prices/current-prices';
 import { updateProduct } from '../products/product-commands';
 import { deleteProduct } from '../products/delete-product';
@@ -65,7 +66,11 @@ async function play(steps) {
       offer: () => purchase(100 + index),
       eat: async () => noteEntry(amount, await logProduct(store, rice, grams(amount * 2), { day })),
       eatOut: () =>
-        store.write((tx) => logFood(tx, { day, meal: 'lunch' }, productChoice(rice), grams(amount), true)),
+        store.write((tx) =>
+          logInSlot(tx, { day, meal: 'lunch' }, [
+            { ...helpingOf(rice.food, grams(amount), productChoice(rice).origin), eatingOut: true },
+          ]),
+        ),
       plan: () => logDish(store, pilaf, portions(size), { day: addDays(today, 1) }),
       cook: async () => note('used', 200, { batch: (batch = await cook(store, pilaf)) }),
       leftovers: () => batch && logDish(store, batch, portions(1)),
