@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../text';
 import { useColors } from '../theme';
-import { space, type } from '../tokens';
+import { COLUMN, space, type } from '../tokens';
 import { placeLabels, type AxisLabel } from './axis-labels';
 
 /** The area inside the axes, in points from the chart's top left corner. */
@@ -59,8 +59,10 @@ export function ChartFrame({
   testID,
 }: ChartFrameProps): ReactNode {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const screen = useWindowDimensions();
+  // The width inside a card, so that the first frame is drawn before anything is measured.
+  const [width, setWidth] = useState(Math.min(screen.width, COLUMN) - 2 * (space.md + space.lg));
+  const fontScale = Math.min(screen.fontScale, MAX_FONT_SCALE);
   const lineHeight = type.note.lineHeight * fontScale;
   const widthOf = (text: string): number =>
     (text.length + 0.5) * type.note.fontSize * fontScale * CHARACTER_WIDTH;
@@ -88,7 +90,8 @@ export function ChartFrame({
     <View
       testID={testID}
       style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      // A hidden tab reports no width.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
         {width > left && (
