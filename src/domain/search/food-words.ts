@@ -7,21 +7,27 @@ const SAME_FOOD = listed(`
   crisps/chips donut/doughnut chili/chilli/chile omelet/omelette hummus/houmous/humous skim/skimmed
   wholemeal/wholewheat/wholegrain tinned/canned pita/pitta ketchup/catsup mayo/mayonnaise whisky/whiskey
   lasagna/lasagne fillet/filet licorice/liquorice flaxseed/linseed porridge/oatmeal bbq/barbecue
-  veg/veggie/vegetable soy/soya sweets/candy light/lite filo/phyllo
+  veg/veggie/vegetable soy/soya roast/roasted dry/dried light/lite filo/phyllo
 `).map((group) => group.split('/'));
+
+const SYNONYMS = new Map(
+  SAME_FOOD.flatMap((group) => group.map((word) => [word, group.filter((other) => other !== word)])),
+);
 
 // These go one way: grilled chicken is cooked, but cooked chicken need not be grilled.
-const BROADER = listed(`
-  grilled/cooked baked/cooked roast/roasted/cooked roasted/cooked fried/cooked boiled/cooked steamed/cooked
-  sauteed/cooked broiled/cooked cooked/boiled/roasted/baked uncooked/raw/dry dried/dry dry/dried
-`).map((group) => group.split('/'));
+const STAND_INS = new Map(
+  listed(`
+    grilled/cooked baked/cooked roast/cooked roasted/cooked fried/cooked boiled/cooked steamed/cooked
+    sauteed/cooked broiled/cooked cooked/boiled/roasted/baked uncooked/raw/dry
+  `)
+    .map((group) => group.split('/'))
+    .map(([word, ...others]) => [word, others]),
+);
 
-const SYNONYMS = new Map([
-  ...SAME_FOOD.flatMap((group) =>
-    group.map((word) => [word, group.filter((other) => other !== word)] as const),
-  ),
-  ...BROADER.map(([word = '', ...others]) => [word, others] as const),
-]);
+/** Words that will do where no name has the word itself. */
+export function standInsFor(word: string): readonly string[] {
+  return STAND_INS.get(word) ?? [];
+}
 
 export function synonymsOf(word: string): readonly string[] {
   return SYNONYMS.get(word) ?? [];
@@ -33,7 +39,7 @@ export const NEVER_TYPOS: ReadonlySet<string> = new Set(
     batter bean beef beer beet bitter bran bread brie butter cake carp cherry chip chop coke cola cookie corn
     crab cream custard date kale lager lamb lard leek lime malt meat milk mint mousse mustard oats pasta paste
     pate peach pear peas pita pork port rice roast roll sage sake salt sherry soda soup spice steak taco
-    toast tuna veal wafer water wine
+    toast tuna veal wafer water wine bun cod egg gin ham jam nut oil pea pie tea
   `),
 );
 

@@ -1,4 +1,4 @@
-import { DETAILS, FILLERS, NEVER_TYPOS, synonymsOf } from './food-words';
+import { DETAILS, FILLERS, NEVER_TYPOS, standInsFor, synonymsOf } from './food-words';
 import { isOneSlipApart } from './typos';
 import { otherNumbersOf, wordsOf } from './words';
 
@@ -11,6 +11,7 @@ export const FIT = {
   same: 1,
   number: 0.98,
   synonym: 0.85,
+  standIn: 0.65,
   prefix: 0.6,
   inside: 0.5,
   slip: 0.45,
@@ -33,6 +34,7 @@ function termOf(word: string, role: Term['role'], joined: readonly string[], min
     ...otherNumbersOf(other),
   ]);
   const forms = new Map([
+    ...standInsFor(word).map((form) => [form, FIT.standIn] as const),
     ...synonyms.map((form) => [form, FIT.synonym] as const),
     ...numbers.map((form) => [form, FIT.number] as const),
     [word, FIT.same],

@@ -6,7 +6,7 @@ export interface Match {
   readonly supposesTypo: boolean;
 }
 
-export type Matcher = (words: readonly string[]) => Match | null;
+type Matcher = (words: readonly string[]) => Match | null;
 
 // How well the words fit counts most, up to 1. These are added to it.
 const FOR_SAYING_LITTLE_ELSE = 0.3;

@@ -45,6 +45,15 @@ test('every everyday food is in the first three for its own name, and nearly alw
   expect(lostWithTypo.length, lostWithTypo.join('; ')).toBeLessThanOrEqual(everyday.en.length / 50);
 });
 
+test('a food comes first for its name as it is spoken: "fried egg" for "Egg, fried"', async () => {
+  const spoken = everyday.en
+    .map(({ food: { name } }) => [name, name.split(', ').reverse().join(' ')])
+    .filter(([name, query]) => name !== query);
+  const second = [];
+  for (const [name, query] of spoken) if ((await names(query))[0] !== name) second.push(query);
+  expect(second).toEqual([]);
+});
+
 test.each([
   ['de', 'Käse', 'Cheddar-Käse'],
   ['de', 'kaese', 'Cheddar-Käse'],
@@ -56,6 +65,7 @@ test.each([
   ['fr', 'oeufs', 'Œuf, cru'],
   ['es', 'limones', 'Limón'],
   ['xx', 'egg', 'Egg, raw'],
+  ['en', 'grilled cod', 'Cod, cooked'],
   ['en', 'catsup', 'Ketchup'],
   ['en', 'mlk', 'Milk, whole'],
   ['en', 'quinces', 'Quinces, raw'],

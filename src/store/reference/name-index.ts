@@ -1,6 +1,7 @@
 import { sql, type QueryExecutorProvider } from 'kysely';
-import { FIT, type Term } from '@/domain/search/query';
+import type { Term } from '@/domain/search/query';
 import { slipsOf } from '@/domain/search/typos';
+import { otherNumbersOf } from '@/domain/search/words';
 
 // An open prefix makes SQLite merge every matching word's rows first. Past this many, that is too slow.
 const MAX_ROWS_FOR_OPEN_PREFIX = 4000;
@@ -25,13 +26,15 @@ async function spellingsOf(db: QueryExecutorProvider, { word, forms }: Term): Pr
   return [...new Set([...[...forms.keys()].map(quoted), ...completions])];
 }
 
-async function correctionsOf(db: QueryExecutorProvider, { forms, mayBeMistyped }: Term): Promise<string[]> {
-  if (!mayBeMistyped) return [];
-  const slips = [...forms].flatMap(([form, fit]) => (fit >= FIT.number ? slipsOf(form) : []));
-  const { rows } = await sql<{ text: string }>`
-    SELECT text FROM word WHERE text IN (SELECT value FROM json_each(${JSON.stringify(slips)}))
-    ORDER BY uses DESC LIMIT ${MAX_CORRECTIONS}`.execute(db);
-  return rows.map(({ text }) => quoted(text));
+async function correctionsOf(db: QueryExecutorProvider, { word, mayBeMistyped }: Term): Promise<string[]> {
+  // Each form has hundreds of slips, so the other number is tried only where the typed one gives nothing.
+  for (const form of mayBeMistyped ? [word, ...otherNumbersOf(word)] : []) {
+    const { rows } = await sql<{ text: string }>`
+      SELECT text FROM json_each(${JSON.stringify(slipsOf(form))}) CROSS JOIN word ON text = value
+      ORDER BY uses DESC LIMIT ${MAX_CORRECTIONS}`.execute(db);
+    if (rows.length > 0) return rows.flatMap(({ text }) => [text, ...otherNumbersOf(text)]).map(quoted);
+  }
+  return [];
 }
 
 const allOf = (choices: readonly string[][]): string =>

@@ -28,7 +28,7 @@ export interface GenericRow extends Nutrients {
   measures: string;
 }
 
-export interface GenericTables extends SharedTables {
+interface GenericTables extends SharedTables {
   genericFood: GenericRow;
   /** Each system's column is a Food as JSON, in English. */
   everydayFood: { rank: number; sr28Id: string; isStaple: number } & Record<MeasureSystem, string>;
@@ -53,7 +53,7 @@ export interface ProductRow {
   energyIsEstimate: number;
 }
 
-export interface BarcodeTables extends SharedTables {
+interface BarcodeTables extends SharedTables {
   reference_product: ProductRow;
 }
 

@@ -9,7 +9,7 @@ const KCAL_PER_PERCENT_ALCOHOL = 0.789 * 7;
 // Sweeteners are carbohydrates with no energy. Protein and fat always have theirs.
 const MAX_KCAL_ROUNDED_TO_ZERO = 20;
 
-export interface CleanNutrients {
+interface CleanNutrients {
   readonly nutrients: Nutrients;
   readonly energyIsEstimate: boolean;
 }

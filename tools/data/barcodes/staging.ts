@@ -29,7 +29,7 @@ function knownOf({ kcalDeci, brand, servingCenti, packMilli }: CleanProduct): nu
 }
 
 /** Every clean row, on disk, with one row a code. Millions of them would not fit in memory. */
-export interface Staging {
+interface Staging {
   add(product: CleanProduct, from: SourceRow): void;
   close(): void;
 }

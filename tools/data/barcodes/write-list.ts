@@ -113,7 +113,7 @@ function writeProducts(
   return { info, candidates, barcodes, bytes: statSync(path).size };
 }
 
-export type FilesBySource = ReadonlyMap<BarcodeSource, ReadonlySet<string>>;
+type FilesBySource = ReadonlyMap<BarcodeSource, ReadonlySet<string>>;
 
 export function productsIn({ sources }: BarcodeListInfo): number {
   return sources.reduce((sum, { products }) => sum + products, 0);

@@ -47,8 +47,10 @@ export function everydayFoodOf(
   const gramsPer = (unit: 'g' | 'ml'): number => (unit === 'ml' ? (densityMilli as Milli) / 1000 : 1);
 
   const named = sized.filter(({ name }) => name !== 'piece' && !kitchenMeasure(name, system));
+  // Wine comes in bottles, but "2 wine" is two glasses, so a drink's piece can only be its usual portion.
+  const things = listed.unit === 'ml' ? named.slice(0, 1) : named;
   const piece =
-    sized.find(({ name }) => name === 'piece') ?? named.find(({ name }) => WHOLE_THINGS.test(name));
+    sized.find(({ name }) => name === 'piece') ?? things.find(({ name }) => WHOLE_THINGS.test(name));
   const per100g = sr28Nutrients(sr28, listed.sr28Id);
   const yieldShare = listed.cookedFrom
     ? cookingYield(sr28Nutrients(sr28, listed.cookedFrom), per100g)
