@@ -68,7 +68,7 @@ test('9. Future entries: the widget is unchanged, and a tap on it opens today', 
   expect(screen.getByTestId('day-spend')).toHaveTextContent('$0.00');
 });
 
-test('follows the budget and erasing, and Settings shows a live preview', async () => {
+test('follows the budget, the currency and erasing, and Settings shows a live preview', async () => {
   await renderApp({ seed: seedEaten, link: 'foodcost://settings' });
   await expectWidgets(...PASTA_EATEN);
   const budget = await screen.findByLabelText('Daily budget');
@@ -80,6 +80,11 @@ test('follows the budget and erasing, and Settings shows a live preview', async 
   expect(within(await screen.findByTestId('widget-medium')).getByText('Over by $0.20')).toBeOnTheScreen();
   expect(screen.getByText('Add one to your Lock Screen')).toBeOnTheScreen();
   await press('Back');
+
+  const symbol = await screen.findByLabelText('Currency symbol');
+  await fireEvent.changeText(symbol, '£');
+  await fireEvent(symbol, 'blur');
+  await expectWidgets('£1.20', 'of £1.00', 'Over by £0.20', '525 kcal');
 
   await press(/^Erase all data/);
   await fireEvent.changeText(await screen.findByLabelText('Type ERASE to confirm'), 'ERASE');

@@ -74,10 +74,10 @@ const STATES = [
 ];
 const CASES = STATES.flatMap((state) => ['light', 'dark'].map((scheme) => ({ ...state, scheme })));
 
-function timelineOf({ spent, budget, currency = USD, more = [] }) {
+function timelineOf({ spent, budget, currency = USD, nutrients = MEAL, more = [] }) {
   const t = i18n.getFixedT('en');
   const format = createFormatter({ locale: 'en-US', dateLocale: 'en-US', currency, energyUnit: 'kcal', t });
-  const eaten = totalsOf([{ costMinor: spent, nutrients: MEAL }, ...more]);
+  const eaten = totalsOf([{ costMinor: spent, nutrients }, ...more]);
   return widgetTimeline({ day: '2027-01-06', eaten, budgetMinor: budget }, format, t, 'en-US');
 }
 
@@ -155,18 +155,32 @@ describe('iOS', () => {
     expect(textsOf(render('systemSmall', { nowMs: MIDNIGHT.getTime() }))).toEqual(newDay);
   });
 
+  test('shows a dash, not 0, for a nutrient that no entry has', async () => {
+    const nutrients = { kcal: 300, protein: null, carbs: null, fat: 0 };
+    await publishWidgets(timelineOf({ spent: 850, budget: null, nutrients }), NOON);
+    expect(textsOf(render('systemMedium')).slice(3)).toEqual([
+      '300 kcal',
+      'Protein',
+      '–',
+      'Carbs',
+      '–',
+      'Fat',
+      '0 g',
+    ]);
+  });
+
   test('says what its totals lack', async () => {
     const more = [{ costMinor: null, nutrients: { kcal: null, protein: 0, carbs: 0, fat: null } }];
     await publishWidgets(timelineOf({ spent: 850, budget: null, more }), NOON);
     expect(textsOf(render('systemMedium')).slice(3)).toEqual([
-      '≥ 1,525 kcal',
+      '1,525+ kcal',
       '1 entry has no price',
       'Protein',
       '62 g',
       'Carbs',
       '180 g',
       'Fat',
-      '≥ 8.5 g',
+      '8.5+ g',
     ]);
   });
 });

@@ -39,10 +39,13 @@ function budgetPart({ eaten, budgetMinor }: WidgetSnapshot, format: Formatter, t
 
 /** The one place that decides what widgets say. */
 export function widgetFace(snapshot: WidgetSnapshot, format: Formatter, t: TFunction): WidgetFace {
-  const { costMinor, nutrients, unknown, unpriced } = snapshot.eaten;
+  const { entries, costMinor, nutrients, unknown, unpriced } = snapshot.eaten;
   const amountOf = (nutrient: Nutrient): string => {
+    const isAllUnknown = entries > 0 && unknown[nutrient] === entries && nutrients[nutrient] === 0;
+    if (isAllUnknown) return format.nutrient(nutrient, null);
     const amount = format.nutrient(nutrient, nutrients[nutrient]);
-    return unknown[nutrient] > 0 ? t('phone.widget.atLeast', { amount }) : amount;
+    if (unknown[nutrient] === 0) return amount;
+    return amount.replace(/^.*\d/, (figure) => t('diary.atLeast', { amount: figure }));
   };
   const face = {
     ...budgetPart(snapshot, format, t),

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { StackPage } from '@/components/navigation/stack-page';
+import { useGo } from '@/components/navigation/use-go';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 
@@ -16,6 +18,7 @@ function Topic({ title, text }: { title: string; text: string }): ReactNode {
 /** Says only what holds on this kind of device. */
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'phone.privacy' });
+  const go = useGo();
   const system = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
   return (
     <StackPage title={t('title')}>
@@ -25,6 +28,7 @@ export function PrivacyScreen(): ReactNode {
       <Topic title={t('backups.title')} text={t(`backups.${system}`)} />
       {system !== 'web' && <Topic title={t('widgets.title')} text={t(`widgets.${system}`)} />}
       <Topic title={t('erasing.title')} text={t('erasing.text')} />
+      <Button kind="tonal" label={t('toData')} onPress={() => go.to('Data')} />
     </StackPage>
   );
 }

@@ -4,7 +4,6 @@ export const phone = {
     ofBudget: 'of {{budget}}',
     noBudget: 'No budget set',
     onlyLeft: 'Only {{amount}} left',
-    atLeast: '≥ {{amount}}',
     ring: { left: 'left', over: 'over', spent: 'spent' },
   },
   widgets: {
@@ -27,6 +26,7 @@ export const phone = {
   },
   privacy: {
     title: 'Privacy',
+    toData: 'Back up or export',
     stays: {
       title: 'Your diary stays on this device',
       text: 'There is no account, no server, no advertising and no analytics. The developer receives nothing. Searches and barcodes are looked up in lists that come with the app.',
