@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { EATERS } from '@test/support/eaters';
+import { EATERS, planInput } from '@test/support/eaters';
 import { addProduct, grams, logProduct } from '@test/support/foods';
 import { addRecipe, cook } from '@test/support/recipes';
 import { button, startAt, tab } from './support/diary';
@@ -17,7 +17,7 @@ test('a proposal is kept, swapped, excluded and accepted, and says what it misse
   await button(page, 'Fill my plan').click();
   await expect(page.getByTestId('plan-advice')).toContainText(/A breakfast.*A lunch.*A dinner/);
 
-  await importEater(page, EATERS.vegetarian);
+  await importEater(page, planInput(EATERS.vegetarian, { days: 28 }));
   await setTargets(page, { 'Daily budget': '3.50', 'Energy goal': '1600', 'Protein goal': '60' });
   await tab(page, 'Plan').click();
   await button(page, 'Fill my plan').click();

@@ -1,4 +1,3 @@
-import { PANTRY, planInput } from '../../test/support/eaters';
 import { importCsv } from './csv';
 import { button, field, tab } from './diary';
 import { expect } from './test';
@@ -16,11 +15,11 @@ export async function setTargets(page, targets) {
   }
 }
 
-/** Imports the made-up pantry and four weeks of an eater's diary, and ends on the Day screen. */
-export async function importEater(page, eater) {
+/** Imports the foods and the diary that a made-up eater would give the planner, and ends on the Day screen. */
+export async function importEater(page, input) {
   const csv = (heading, rows) => [heading, ...rows.map((cells) => cells.join())].join('\n');
   const money = (minor) => (minor === null ? '' : (minor / 100).toFixed(2));
-  const products = PANTRY.map(({ food: { name, pack, priceMinor, nutrients } }) => [
+  const products = input.foods.map(({ food: { name, pack, priceMinor, nutrients } }) => [
     name,
     pack.count,
     pack.measure,
@@ -28,18 +27,16 @@ export async function importEater(page, eater) {
     nutrients.kcal,
     nutrients.protein,
   ]);
-  const entries = planInput(eater, { days: 28 }).entries.map(
-    ({ day, meal, name, quantity, costMinor, nutrients }) => [
-      day,
-      meal,
-      name,
-      quantity?.count,
-      quantity?.measure,
-      money(costMinor),
-      nutrients.kcal?.toFixed(1),
-      nutrients.protein?.toFixed(1),
-    ],
-  );
+  const entries = input.entries.map(({ day, meal, name, quantity, costMinor, nutrients }) => [
+    day,
+    meal,
+    name,
+    quantity?.count,
+    quantity?.measure,
+    money(costMinor),
+    nutrients.kcal?.toFixed(1),
+    nutrients.protein?.toFixed(1),
+  ]);
   await importCsv(
     page,
     csv('name,package size,unit,price,kcal,protein', products),

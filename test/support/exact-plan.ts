@@ -1,7 +1,7 @@
 import loadHighs from 'highs';
 import { scoreOf } from '@/domain/planning/problem';
 
-const highs = await loadHighs();
+const loading = loadHighs();
 
 /** The cost of a week's choices, with the penalties of every bound that they miss. */
 export function weekScore({ days, shared }, plan) {
@@ -11,9 +11,9 @@ export function weekScore({ days, shared }, plan) {
 
 /**
  * Whether any plan scores this low, with the whole week as one integer program in HiGHS.
- * Proving that none does takes it a second, where proving a plan the very best can take minutes.
+ * Proving that none does is far quicker than proving a plan the very best. Null where a given time limit ran out.
  */
-export function hasPlanScoring({ days, shared }, score) {
+export async function hasPlanScoring({ days, shared }, score, options = {}) {
   const columns = days.flatMap(({ slots }, day) =>
     slots.flatMap(({ options }, slot) =>
       options.map((option, n) => ({ name: `x${day}_${slot}_${n}`, day, slot, option })),
@@ -53,7 +53,12 @@ export function hasPlanScoring({ days, shared }, score) {
     'End',
   ];
   // Any plan under the cap answers the question, so the gap that HiGHS may stop at is as wide as can be.
-  const { Status } = highs.solve(text.join('\n'), { output_flag: false, mip_rel_gap: 1 });
+  const { Status } = (await loading).solve(text.join('\n'), {
+    output_flag: false,
+    mip_rel_gap: 1,
+    ...options,
+  });
+  if (Status === 'Time limit reached') return null;
   if (Status !== 'Optimal' && Status !== 'Infeasible') throw new Error(`HiGHS ended with "${Status}".`);
   return Status === 'Optimal';
 }

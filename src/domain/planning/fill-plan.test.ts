@@ -1,11 +1,15 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { EATERS, NEXT_WEEK, ownFood, PANTRY, planInput, plateEntries } from '@test/support/eaters';
-import { addDays } from '../days/day';
+import { addDays, daysOf } from '../days/day';
+import { MEALS } from '../diary/meal';
 import { totalsOf } from '../diary/totals';
 import { fillPlan } from './fill-plan';
 import { NO_WISHES } from './request';
 import { excludeFood, keepDish, steadied, swapDish } from './revisions';
+import { slotKey } from './sittings';
 
+const TURN_OF_MONTH = { from: '2027-01-31', to: '2027-02-05' };
 const SUNDAY = NEXT_WEEK.from;
 const ONE_DAY = { from: SUNDAY, to: SUNDAY };
 const { student, lifter, vegetarian } = EATERS;
@@ -229,6 +233,17 @@ describe('little history', () => {
     expect(scarceMeals).toEqual(['breakfast', 'lunch', 'dinner'].map((meal) => ({ meal, dishes: 0 })));
   });
 
+  test('a lone recipe is not both lunch and dinner, nor cooked again beside its leftovers', async () => {
+    const eater = { recipes: ['Chili'] };
+    const served = async (someone) =>
+      (await propose(planInput(someone, { days: 0, range: ONE_DAY }))).helpings.map(({ meal, source }) => [
+        meal,
+        source.kind,
+      ]);
+    expect(await served(eater)).toEqual([['dinner', 'recipe']]);
+    expect(await served({ ...eater, batches: { Chili: 3 } })).toEqual([['lunch', 'batch']]);
+  });
+
   test('recipes, saved meals and a meal planned by hand are enough to start', async () => {
     const eater = { goals: { kcal: 1500 }, recipes: ['Chili', 'Chicken curry', 'Minestrone'] };
     const more = plateEntries('Oats 80, Milk 300', { day: '2027-01-07', meal: 'breakfast' });
@@ -326,3 +341,42 @@ test('it pauses between solves, and a pause can stop it', async () => {
   };
   await expect(fillPlan(planInput(student), NO_WISHES, pause)).rejects.toThrow('Stopped');
 });
+
+test('whatever the diary and the targets, only empty slots are filled, with no more leftovers than there are', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.record({
+        eater: fc.constantFrom(student, lifter, vegetarian),
+        days: fc.integer({ min: 0, max: 20 }),
+        goals: fc.record(
+          { kcal: fc.integer({ min: 1, max: 9000 }), protein: fc.integer({ min: 1, max: 400 }) },
+          { requiredKeys: [] },
+        ),
+        budget: fc.integer({ min: 0, max: 9000 }),
+        period: fc.constantFrom('day', 'week', 'month'),
+        priority: fc.constantFrom('goals', 'budget'),
+        filled: fc.array(
+          fc.record({ day: fc.constantFrom(...daysOf(TURN_OF_MONTH)), meal: fc.constantFrom(...MEALS) }),
+          { maxLength: 12 },
+        ),
+      }),
+      async ({ eater, days, priority, filled, ...targets }) => {
+        const more = filled.flatMap((slot, index) => plateEntries(index % 2 ? 'out' : 'Pizza 1', slot));
+        const input = planInput({ ...eater, ...targets }, { days, more, range: TURN_OF_MONTH });
+        const proposal = await propose(input, { priority });
+
+        expect(
+          mealsOf(proposal).filter(({ dish, isUsual, canBeFilled }) => isUsual && canBeFilled && !dish),
+        ).toEqual([]);
+        expect(proposal.helpings.filter((helping) => filled.map(slotKey).includes(slotKey(helping)))).toEqual(
+          [],
+        );
+        expect(totalsOf(proposal.helpings)).toMatchObject({ unpriced: 0 });
+        for (const { id, leftMilli } of input.batches) {
+          const taken = proposal.helpings.filter(({ source }) => source.id === id);
+          expect(taken.reduce((sum, { amountMilli }) => sum + amountMilli, 0)).toBeLessThanOrEqual(leftMilli);
+        }
+      },
+    ),
+    { numRuns: 25 },
+  ));

@@ -1,6 +1,6 @@
-import { MEALS, type Meal } from '../diary/meal';
+import type { Meal } from '../diary/meal';
 import { totalsOf, type Totals } from '../diary/totals';
-import { groupBy, type Sitting } from './sittings';
+import { groupBy, perMeal, type Sitting } from './sittings';
 
 export interface MealHabit {
   /** A usual meal is always proposed. Another is added only where the goals call for it. */
@@ -72,7 +72,7 @@ export function habitsOf(diary: readonly Sitting[]): Habits {
   const dayTotals = days.map((day) => totalsOf(day.flatMap(({ parts }) => parts)));
   return {
     sittings,
-    meals: Object.fromEntries(MEALS.map((meal) => [meal, mealHabit(meal)])) as Habits['meals'],
+    meals: perMeal(mealHabit),
     dayKcal: canJudge ? usualAmount(dayTotals, 'kcal') : null,
     timesAWeek: (key) => weeklyLimit(servings.get(key)?.length ?? 0),
     timesADay(foodKey) {

@@ -2,13 +2,12 @@ import { BUDGET_PERIODS, budgetOn, goalsOn, type BudgetPeriod } from '../budget/
 import { daysOf, isWithin, type DayKey, type DayRange } from '../days/day';
 import { MEALS, type Meal } from '../diary/meal';
 import { totalsOf } from '../diary/totals';
-import { refKey } from '../food/food';
 import type { Minor } from '../money/money';
 import { periodOf } from '../periods/period';
 import type { Dish } from './dish';
 import { habitsOf, type Habits } from './habits';
 import { placeLeftovers } from './leftovers';
-import { repertoireOf, type Repertoire } from './repertoire';
+import { repertoireOf, withoutFoods, type Repertoire } from './repertoire';
 import type { PlanInput, Wishes } from './request';
 import { linkedByName, sittingsOf, slotKey, type Sitting } from './sittings';
 
@@ -50,8 +49,6 @@ export interface Outline {
   readonly kept: readonly Sitting[];
   readonly days: readonly DayOutline[];
   readonly purses: readonly Purse[];
-  /** The recipes of which a pot has something left, by their food keys. */
-  readonly cookedRecipes: ReadonlySet<string>;
 }
 
 /** Stands in for a meal's usual size until the diary tells it. */
@@ -80,7 +77,7 @@ export function outlineOf(input: PlanInput, wishes: Wishes): Outline {
   const habits = habitsOf(logged);
   const kcalAimOn = (day: DayKey): number | null => goalsOn(targets, day).kcal ?? habits.dayKcal;
   const demands = { excludedFoods: wishes.excludedFoods, needsEnergy: kcalAimOn(range.to) !== null };
-  const repertoire = repertoireOf(input, habits, demands);
+  const known = repertoireOf(input, habits, demands);
 
   const empty = daysOf(range)
     .flatMap((day) => MEALS.map((meal) => ({ day, meal })))
@@ -96,9 +93,15 @@ export function outlineOf(input: PlanInput, wishes: Wishes): Outline {
     batches,
     batchRecipes,
     habits,
-    repertoire,
+    repertoire: known,
     demands,
   });
+  // Nobody cooks a pot again while they are still eating the last one.
+  const served = [...kept, ...[...leftovers.values()].flat()].flatMap(({ parts }) => parts);
+  const repertoire = withoutFoods(
+    known,
+    served.flatMap(({ source, foodKey }) => (source?.kind === 'batch' ? [foodKey] : [])),
+  );
 
   function dayOutline(day: DayKey): DayOutline {
     const aims = { kcal: kcalAimOn(day), protein: goalsOn(targets, day).protein };
@@ -134,14 +137,8 @@ export function outlineOf(input: PlanInput, wishes: Wishes): Outline {
     };
   }
 
-  const cookedRecipes = new Set(
-    batches.flatMap(({ recipeId: id, leftMilli }) =>
-      id !== null && leftMilli > 0 ? [refKey({ kind: 'recipe', id })] : [],
-    ),
-  );
   return {
     habits,
-    cookedRecipes,
     repertoire,
     logged,
     kept,

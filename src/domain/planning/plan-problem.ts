@@ -1,5 +1,5 @@
 import { isWithin, type DayKey, type DayRange } from '../days/day';
-import { MEALS, type Meal } from '../diary/meal';
+import type { Meal } from '../diary/meal';
 import { totalsOf } from '../diary/totals';
 import type { DayProblem, OpenSlot, WeekProblem } from './day-problem';
 import type { Dish } from './dish';
@@ -7,7 +7,7 @@ import { costWithin, type DayOutline, type Outline, type Purse, type SlotOutline
 import type { Bound, Option } from './problem';
 import { repeatLimitsOf, repeatTotalsOf, type Allowances } from './repeat-limits';
 import type { Wishes } from './request';
-import { groupBy } from './sittings';
+import { groupBy, perMeal } from './sittings';
 import { otherSizes } from './sizes';
 
 export interface DishOption extends Option {
@@ -74,11 +74,11 @@ export function planProblem(
   const limits = repeatLimitsOf(outline, range);
   const dishes = [...new Set(days.flatMap(({ empty }) => empty.flatMap((slot) => slot.dishes)))];
   const averageMinor = totalsOf(dishes.flatMap(({ parts }) => parts)).costMinor / dishes.length || 1;
-  const amountsHad = new Map(
-    MEALS.map((meal) => {
-      const parts = habits.sittings.flatMap((sitting) => (sitting.meal === meal ? sitting.parts : []));
-      return [meal, groupBy(parts, ({ foodKey }) => foodKey)];
-    }),
+  const amountsHad = perMeal((meal) =>
+    groupBy(
+      habits.sittings.flatMap((sitting) => (sitting.meal === meal ? sitting.parts : [])),
+      ({ foodKey }) => foodKey,
+    ),
   );
 
   function optionsOf(
@@ -88,17 +88,15 @@ export function planProblem(
     purseTotals: readonly string[],
   ): DishOption[] {
     const counted = [slotTotal, ...repeatTotalsOf(usual, meal)];
-    return [usual, ...otherSizes(usual, (foodKey) => amountsHad.get(meal)?.get(foodKey) ?? [])].map(
-      (dish) => {
-        const { costMinor, nutrients } = dish.totals;
-        const adds = new Map<string, number>().set('kcal', nutrients.kcal).set('protein', nutrients.protein);
-        for (const total of counted) adds.set(total, 1);
-        for (const total of purseTotals) adds.set(total, costMinor / averageMinor);
-        // A smaller helping is a way to meet a goal or a budget. It is not chosen merely to save.
-        const cost = Math.max(costMinor, usual.totals.costMinor) / averageMinor;
-        return { meal, dish, adds, cost: dish === usual ? cost : cost + RESIZING_COST };
-      },
-    );
+    return [usual, ...otherSizes(usual, (foodKey) => amountsHad[meal].get(foodKey) ?? [])].map((dish) => {
+      const { costMinor, nutrients } = dish.totals;
+      const adds = new Map<string, number>().set('kcal', nutrients.kcal).set('protein', nutrients.protein);
+      for (const total of counted) adds.set(total, 1);
+      for (const total of purseTotals) adds.set(total, costMinor / averageMinor);
+      // A smaller helping is a way to meet a goal or a budget. It is not chosen merely to save.
+      const cost = Math.max(costMinor, usual.totals.costMinor) / averageMinor;
+      return { meal, dish, adds, cost: dish === usual ? cost : cost + RESIZING_COST };
+    });
   }
 
   const openSlots = new Map<string, OpenSlot<DishOption>>();

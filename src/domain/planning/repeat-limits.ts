@@ -39,7 +39,7 @@ function timesServed(sittings: readonly Sitting[]): (key: string) => number {
 }
 
 export function repeatLimitsOf(
-  { habits, repertoire, days, logged, kept, cookedRecipes }: Outline,
+  { habits, repertoire, days, logged, kept }: Outline,
   range: DayRange,
 ): RepeatLimits {
   const week = weekAround(range);
@@ -68,8 +68,8 @@ export function repeatLimitsOf(
       (slot) => slot.isLeftover && slot.dishes.some((dish) => keysOf(dish).includes(key)),
     );
     const limit = Math.max(habits.timesAWeek(key), Math.ceil(shares.get(key) ?? 0));
-    // Leftovers are eaten up whatever the limit, and nobody cooks the same pot again straight after.
-    return Math.max(leftovers.length, cookedRecipes.has(key) ? 0 : limit - served(key));
+    // Leftovers are eaten up whatever the limit.
+    return Math.max(leftovers.length, limit - served(key));
   }
 
   const mainFoods = [...new Set(dishes.flatMap((dish) => dish.mainFoods))].map((key) => ({

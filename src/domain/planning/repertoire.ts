@@ -4,7 +4,7 @@ import { lacksPrice } from '../diary/totals';
 import { refKey, type FoodChoice, type FoodRef } from '../food/food';
 import { dishOf, foodsKey, mainParts, type Dish, type DishPart } from './dish';
 import { middleOf, type Habits } from './habits';
-import { asPart, groupBy, type BatchRecipes } from './sittings';
+import { asPart, groupBy, perMeal, type BatchRecipes } from './sittings';
 
 export interface Larder {
   /** Products and recipes, at today's prices. */
@@ -67,10 +67,10 @@ function mealsOfSaved(parts: readonly DishPart[], { sittings }: Habits): readonl
 }
 
 /** Every time that something was served at each meal, with saved meals and untried recipes counted once. */
-function servingsOf({ foods, savedMeals, batchRecipes }: Larder, habits: Habits): Map<Meal, Serving[]> {
-  const servings = new Map(MEALS.map((meal): [Meal, Serving[]] => [meal, []]));
+function servingsOf({ foods, savedMeals, batchRecipes }: Larder, habits: Habits): Record<Meal, Serving[]> {
+  const servings = perMeal((): Serving[] => []);
   const serve = (meals: readonly Meal[], parts: readonly DishPart[], savedAs: string | null = null): void =>
-    meals.forEach((meal) => servings.get(meal)?.push({ parts, savedAs }));
+    meals.forEach((meal) => servings[meal].push({ parts, savedAs }));
 
   for (const { meal, parts } of habits.sittings) serve([meal], parts);
   for (const { name, helpings } of savedMeals) {
@@ -79,12 +79,20 @@ function servingsOf({ foods, savedMeals, batchRecipes }: Larder, habits: Habits)
     const eatenAt = new Set(habits.sittings.flatMap((s) => (foodsKey(s.parts) === key ? [s.meal] : [])));
     serve(eatenAt.size > 0 ? [...eatenAt] : mealsOfSaved(parts, habits), parts, name);
   }
-  const served = new Set([...servings.values()].flat().flatMap(({ parts }) => parts.map((p) => p.foodKey)));
-  for (const { origin, food } of foods) {
+  const served = new Set(
+    Object.values(servings)
+      .flat()
+      .flatMap(({ parts }) => parts.map((p) => p.foodKey)),
+  );
+  const untried = foods.flatMap(({ origin, food }) => {
     const portion = origin.kind === 'recipe' && food.unit === 'pc' && helpingOf(food, food.serving, origin);
-    if (portion && !served.has(refKey(origin)) && (portion.nutrients.kcal ?? 0) >= MAIN_COURSE_KCAL)
-      serve(MAIN_MEALS, [asPart(portion, batchRecipes)]);
-  }
+    return portion && !served.has(refKey(origin)) && (portion.nutrients.kcal ?? 0) >= MAIN_COURSE_KCAL
+      ? [portion]
+      : [];
+  });
+  // A lone recipe could end up as both lunch and dinner of every day.
+  for (const portion of untried)
+    serve(untried.length > 1 ? MAIN_MEALS : ['dinner'], [asPart(portion, batchRecipes)]);
   return servings;
 }
 
@@ -150,9 +158,13 @@ export function repertoireOf(larder: Larder, habits: Habits, demands: Demands): 
     );
   }
 
-  const dishes = Object.fromEntries(
-    [...servingsOf(larder, habits)].map(([meal, servings]) => [meal, dishesFor(meal, servings)]),
-  ) as Record<Meal, Dish[]>;
+  const servings = servingsOf(larder, habits);
+  const dishes = perMeal((meal) => dishesFor(meal, servings[meal]));
   const byFood = [...groupBy(gaps, ({ source }) => refKey(source)).values()];
   return { dishes, gaps: byFood.sort((a, b) => b.length - a.length).map(([gap]) => gap) };
+}
+
+export function withoutFoods({ dishes, gaps }: Repertoire, foodKeys: readonly string[]): Repertoire {
+  const isFree = ({ parts }: Dish): boolean => !parts.some(({ foodKey }) => foodKeys.includes(foodKey));
+  return { dishes: perMeal((meal) => dishes[meal].filter(isFree)), gaps };
 }

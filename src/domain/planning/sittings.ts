@@ -1,5 +1,5 @@
 import type { Entry, Helping } from '../diary/entry';
-import type { Slot } from '../diary/meal';
+import type { Meal, Slot } from '../diary/meal';
 import { refKey, type FoodChoice, type FoodRef } from '../food/food';
 import { foldText } from '../text/fold';
 import { mainFoodsOf, type DishPart } from './dish';
@@ -16,6 +16,15 @@ export type BatchRecipes = ReadonlyMap<string, string>;
 
 export function slotKey({ day, meal }: Slot): string {
   return `${day} ${meal}`;
+}
+
+export function perMeal<Value>(valueOf: (meal: Meal) => Value): Record<Meal, Value> {
+  return {
+    breakfast: valueOf('breakfast'),
+    lunch: valueOf('lunch'),
+    dinner: valueOf('dinner'),
+    snack: valueOf('snack'),
+  };
 }
 
 export function mealCount(helpings: readonly Slot[]): number {

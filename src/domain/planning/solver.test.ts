@@ -109,12 +109,12 @@ describe('against HiGHS', () => {
     const score = weekScore(week, plan);
     // With no bound missed the score is the cost, so no penalty hides a difference.
     expect(score).toBeCloseTo(plan.flat().reduce((sum, { cost }) => sum + cost, 0));
-    expect(hasPlanScoring(week, score / 1.02)).toBe(false);
+    expect(await hasPlanScoring(week, score / 1.02)).toBe(false);
   });
 
   test('HiGHS does find a plan where there is one', async () => {
     const week = planProblem(outlineOf(largeInput(2, day), NO_WISHES), day, 'goals');
-    expect(hasPlanScoring(week, weekScore(week, await searchWeek(week, noPause)) * 1.001)).toBe(true);
+    expect(await hasPlanScoring(week, weekScore(week, await searchWeek(week, noPause)) * 1.001)).toBe(true);
   });
 });
 
