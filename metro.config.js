@@ -10,6 +10,12 @@ if (process.argv.includes('export:embed')) {
 // Expo reads the `@/` alias from tsconfig.json, and splits off each `new Worker(new URL(...))` by itself.
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so start-up pays for the Day screen alone.
+// One that must run for its effect is imported bare, in index.ts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.assetExts.push('wasm');
 
 // sqlite-wasm's entry imports a client for its own worker, which Metro cannot bundle and the app never uses.

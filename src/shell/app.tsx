@@ -8,6 +8,7 @@ import { PreferencesProvider } from '@/components/format/use-format';
 import { ServicesContext } from '@/components/store/services';
 import { ReadProvider } from '@/components/store/use-read';
 import { TodayProvider } from '@/components/store/use-today';
+import { ReadTodayAhead } from '@/features/day/use-day';
 import { ThemeProvider } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 import { BackgroundWork } from './background-work';
@@ -20,6 +21,7 @@ function OpenDiary(): ReactNode {
     <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}>
       <ReadProvider>
         <TodayProvider>
+          <ReadTodayAhead />
           <PreferencesProvider>
             <ToastProvider>
               <Navigator />

@@ -3,7 +3,9 @@ import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAutoFocus, type Focusable } from './auto-focus';
 import { Column, Row } from './layout';
+import { PAPER_THEMES } from './paper-theme';
 import { Text } from './text';
+import { useScheme } from './theme';
 import { space } from './tokens';
 
 type InputProps = Pick<
@@ -91,6 +93,7 @@ export function Field({
             field.current = instance as Focusable | null;
           }}
           mode="outlined"
+          theme={PAPER_THEMES[useScheme()]}
           dense
           autoComplete="off"
           enterKeyHint={input.multiline ? undefined : 'done'}

@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'reac
 import { isStraySecondTap } from './second-tap';
 import { TOUCH } from './tokens';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  readonly onPress?: () => void;
   readonly style?: ViewProps['style'];
   readonly children: ReactNode;
 }
@@ -17,12 +18,19 @@ const styles = StyleSheet.create({
 /** The base of everything tappable: a button, large enough for a thumb, that dims when pressed. */
 export function Tap({ role = 'button', style, disabled, onPress, ...rest }: TapProps): ReactNode {
   const id = useId();
+  // In a browser, Space presses buttons alone unless it is handled here.
+  const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ' || disabled) return;
+    event.preventDefault();
+    onPress?.();
+  };
   return (
     <Pressable
       {...rest}
       role={role}
       disabled={disabled}
-      onPress={(event) => isStraySecondTap(id, event) || onPress?.(event)}
+      onKeyDown={role === 'button' ? undefined : pressOnSpace}
+      onPress={(event) => isStraySecondTap(id, event) || onPress?.()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -1,48 +1,14 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
-import { palettes, radius, type Colors } from './tokens';
+import { palettes, type Colors } from './tokens';
 
 type Scheme = keyof typeof palettes;
 
 const SchemeContext = createContext<Scheme>('light');
 
-function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
-  return {
-    ...base,
-    roundness: radius.field,
-    fonts: { ...base.fonts, bodyLarge: { ...base.fonts.bodyLarge, fontFamily: 'System', letterSpacing: 0 } },
-    colors: {
-      ...base.colors,
-      primary: colors.accent,
-      onPrimary: colors.onAccent,
-      background: colors.card,
-      surface: colors.card,
-      onSurface: colors.text,
-      onSurfaceVariant: colors.quiet,
-      outline: colors.edge,
-      error: colors.danger,
-    },
-  };
-}
-
-const paperThemes = {
-  light: paperTheme(MD3LightTheme, palettes.light),
-  dark: paperTheme(MD3DarkTheme, palettes.dark),
-};
-
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return (
-    <SchemeContext value={scheme}>
-      <PaperThemeProvider theme={paperThemes[scheme]}>{children}</PaperThemeProvider>
-    </SchemeContext>
-  );
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
 export function useScheme(): Scheme {

@@ -1,10 +1,11 @@
 import { countRatio, parseCount, type Count } from '../amounts/count';
 import { measureOfWord } from '../amounts/measure-words';
 import { isNamed, namedMeasure, type Measure, type MeasureSystem } from '../amounts/measures';
-import type { Quantity } from '../amounts/quantity';
+import { quantityOf, type Quantity } from '../amounts/quantity';
+import { amountOf } from '../food/amount';
 import type { Food } from '../food/food';
 import type { NumberMarks } from '../numbers/decimal';
-import { approximate } from '../numbers/ratio';
+import { approximate, over } from '../numbers/ratio';
 import { foldText } from '../text/fold';
 
 /** A search such as "1/2 cup rice", taken apart. */
@@ -63,12 +64,21 @@ export function parseFoodQuery(typed: string, marks: NumberMarks, system: Measur
 const MOST_PIECES = 30;
 const MOST_SERVINGS = 9;
 
+/** "2 cola" reads better as cans than as pieces. */
+function nameOfOnePiece(food: Food): Measure | null {
+  const { measure } = food.serving;
+  const [named, piece] = [amountOf(food, quantityOf(1, measure)), amountOf(food, quantityOf(1, 'pc'))];
+  return isNamed(measure) && named && piece && Math.abs(approximate(over(named, piece)) - 1) < 0.01
+    ? measure
+    : null;
+}
+
 function measureOfBareCount(food: Food, { count, words }: TypedAmount): Measure {
   const portion = food.portions?.find(({ name }) => words.some((word) => word.startsWith(foldText(name))));
   if (portion) return namedMeasure(portion.name);
   if (food.unit === 'pc') return food.serving.measure === 'portion' ? 'portion' : 'pc';
   const value = approximate(countRatio(count));
-  if (food.pieceGramsMilli !== undefined && value <= MOST_PIECES) return 'pc';
+  if (food.pieceGramsMilli !== undefined && value <= MOST_PIECES) return nameOfOnePiece(food) ?? 'pc';
   if (value > MOST_SERVINGS) return food.unit;
   return isNamed(food.serving.measure) ? food.serving.measure : 'serving';
 }

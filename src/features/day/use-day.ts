@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useRead, useReadAhead } from '@/components/store/use-read';
+import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
 import { addDays, type DayKey } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
 import type { Habits } from '@/domain/suggestions/suggestions';
 import type { Db } from '@/store/db/store';
-import { loadDayEntries } from '@/store/diary/entry-queries';
+import { loadDayEntries, loadFirstEntryDay } from '@/store/diary/entry-queries';
 import { loadHabits } from '@/store/diary/habits';
 import { loadStreak } from '@/store/diary/streaks';
 import { loadTargets } from '@/store/settings/targets';
@@ -23,6 +24,20 @@ const READ_AHEAD_DELAY_MS = 120;
 
 async function loadDay(db: Db, day: DayKey): Promise<Pick<DayView, 'day' | 'entries'>> {
   return { day, entries: await loadDayEntries(db, day) };
+}
+
+/** Starts today's reads while the settings load and the navigation mounts. */
+export function ReadTodayAhead(): null {
+  const today = useToday();
+  const readAhead = useReadAhead();
+  useEffect(() => {
+    readAhead(loadDay, today);
+    readAhead(loadTargets);
+    readAhead(loadStreak, today);
+    readAhead(loadFirstEntryDay);
+    readAhead(loadHabits, today, today);
+  }, [today, readAhead]);
+  return null;
 }
 
 export function useDay(day: DayKey, today: DayKey): DayView | undefined {

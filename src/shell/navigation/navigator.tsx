@@ -7,6 +7,7 @@ import { DayScreen } from '@/features/day/day-screen';
 import { useColors, useScheme } from '@/ui/theme';
 import { SECTION_ROUTES, STACK_ROUTES } from '../routes/all';
 import { linking } from './linking';
+import { usePreloadedScreens } from './preload';
 import { ScreenFrame } from './screen-frame';
 import { TabBar } from './tab-bar';
 
@@ -40,6 +41,7 @@ function Tabs(): ReactNode {
 export function Navigator(): ReactNode {
   const { t } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  usePreloadedScreens();
   const { ground } = useColors();
   const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: ground } }), [base, ground]);
   return (
