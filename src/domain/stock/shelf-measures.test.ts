@@ -4,6 +4,7 @@ import { shelfMeasures, spokenAmount } from './shelf-measures';
 
 test.each([
   [{ unit: 'g', pack: quantityOf(1, 'kg') }, 1_300_400, '1300 g'],
+  [{ unit: 'g', pack: quantityOf(1, 'kg') }, 12_480_000, '12.5 kg'],
   [{ unit: 'g', pack: quantityOf(1, 'lb') }, 907_185, '2 lb'],
   [{ unit: 'g', pack: quantityOf(1, 'lb') }, 113_398, '4 oz'],
   [{ unit: 'g', pack: quantityOf(12, 'pc'), pieceGramsMilli: 50_000 }, 350_000, '7 pc'],

@@ -6,6 +6,13 @@ import { soldAmount, type Conversions } from './as-sold';
 
 const ON_LABELS: readonly StandardMeasure[] = ['g', 'kg', 'oz', 'lb', 'ml', 'l', 'flOzUs', 'flOzUk', 'pc'];
 
+/** The next larger measure, and from how many of it that reads better. */
+const LARGER: Partial<Record<StandardMeasure, readonly [StandardMeasure, number]>> = {
+  oz: ['lb', 0.999],
+  g: ['kg', 10],
+  ml: ['l', 10],
+};
+
 /** The measures that this product can be sold in, the one in use included. */
 export function shelfMeasures(
   food: Conversions,
@@ -32,7 +39,8 @@ export function spokenAmount(
   const sold = food.pack && soldAmount(food, food.pack) ? food.pack.measure : food.unit;
   const inPounds = sold === 'oz' || sold === 'lb';
   const smallest = sold === 'flOzUs' || sold === 'flOzUk' ? sold : inPounds ? 'oz' : unitOf(sold);
-  const measure = inPounds && countIn('lb') > 0.999 ? 'lb' : smallest;
+  const [larger, from] = LARGER[smallest] ?? [smallest, 0];
+  const measure = countIn(larger) >= from ? larger : smallest;
   const count = countIn(measure);
   const decimals = measure === 'lb' || count < 1 ? 2 : count < 20 ? 1 : 0;
   return quantityOf(Math.max(0.01, Number(count.toFixed(decimals))), measure);
