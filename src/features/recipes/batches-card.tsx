@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CostLabel } from '@/components/diary/cost-label';
 import { useEntryAct } from '@/components/diary/use-entry-change';
+import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
+import { useToday } from '@/components/store/use-today';
 import { batchChoice, nextHelpingOf, type Batch } from '@/domain/recipes/batch';
 import { partOf } from '@/domain/recipes/part';
 import { logFood } from '@/store/diary/entry-commands';
@@ -18,6 +20,7 @@ function BatchRow({ batch, onOpen }: { batch: Batch; onOpen: () => void }): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const entryAct = useEntryAct();
+  const today = useToday();
   const slotNow = useSlotNow();
   const { id, food, leftMilli } = batch;
   const { name } = food;
@@ -32,7 +35,7 @@ function BatchRow({ batch, onOpen }: { batch: Batch; onOpen: () => void }): Reac
     <ListRow
       testID="batch-row"
       title={name}
-      note={remainsText(batch, format, t)}
+      note={dotted(remainsText(batch, format, t), format.nearDay(batch.cookedDay, today))}
       value={<CostLabel helping={partOf(food, quantity)} />}
       onPress={onOpen}
       action={

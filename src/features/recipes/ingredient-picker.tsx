@@ -6,7 +6,7 @@ import { useGo } from '@/components/navigation/use-go';
 import { AmountSheet } from '@/components/quantity/amount-sheet';
 import { useRead } from '@/components/store/use-read';
 import type { Quantity } from '@/domain/amounts/quantity';
-import type { FoodChoice } from '@/domain/food/food';
+import type { Food, FoodChoice } from '@/domain/food/food';
 import type { IngredientChoice } from '@/domain/recipes/draft';
 import { recipesContaining } from '@/domain/recipes/recipe-book';
 import { loadStoredRecipes } from '@/store/recipes/recipe-queries';
@@ -14,17 +14,18 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { RunningCost } from './running-cost';
 
 interface Props {
   readonly recipeId: string | null;
-  readonly runningCost: ReactNode;
+  readonly pot: Food | null;
   readonly onAdd: (ingredient: IngredientChoice) => void;
   readonly onTakeBack: (ingredient: IngredientChoice) => void;
   readonly onClose: () => void;
 }
 
 /** Stays open from one ingredient to the next, so that a whole recipe is typed in one go. */
-export function IngredientPicker({ recipeId, runningCost, onAdd, onTakeBack, onClose }: Props): ReactNode {
+export function IngredientPicker({ recipeId, pot, onAdd, onTakeBack, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -72,10 +73,7 @@ export function IngredientPicker({ recipeId, runningCost, onAdd, onTakeBack, onC
               />
             )}
           </Row>
-          <Row>
-            {runningCost}
-            <Button grow label={t('common.done')} onPress={onClose} />
-          </Row>
+          <RunningCost pot={pot} buttonLabel={t('common.done')} onPress={onClose} />
         </>
       }
     >

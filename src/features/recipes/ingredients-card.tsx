@@ -9,6 +9,7 @@ import { partOf } from '@/domain/recipes/part';
 import { shareOfCost } from '@/domain/recipes/pot';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { Card } from '@/ui/card';
+import { Column } from '@/ui/layout';
 import { ShareRow } from '@/ui/share-row';
 
 /** Each ingredient's share of the cost. A row leads to where its price is set. */
@@ -18,33 +19,35 @@ export function IngredientsCard({ recipe }: { recipe: Recipe }): ReactNode {
   const openFood = useOpenFood();
   const [pricedId, setPricedId] = useState<string | null>(null);
   return (
-    <Card rows title={t('recipes.ingredients')}>
-      {recipe.ingredients.map((ingredient, position) => {
-        const { source, food, quantity, isCopy } = ingredient;
-        const share = shareOfCost(ingredient, recipe.food);
-        return (
-          <ShareRow
-            key={position}
-            testID="ingredient"
-            title={food.name}
-            note={dotted(
-              format.quantity(quantity),
-              share !== null && t('recipes.shareOfCost', { percent: format.percent(share) }),
-              isCopy && t('recipes.copy'),
-            )}
-            value={<CostLabel helping={partOf(food, quantity)} />}
-            fraction={share}
-            onPress={
-              source
-                ? () =>
-                    source.kind === 'product' && food.priceMinor === null
-                      ? setPricedId(source.id)
-                      : openFood(source)
-                : undefined
-            }
-          />
-        );
-      })}
+    <Card title={t('recipes.ingredients')}>
+      <Column gap="none">
+        {recipe.ingredients.map((ingredient, position) => {
+          const { source, food, quantity, isCopy } = ingredient;
+          const share = shareOfCost(ingredient, recipe.food);
+          return (
+            <ShareRow
+              key={position}
+              testID="ingredient"
+              title={food.name}
+              note={dotted(
+                format.quantity(quantity),
+                share !== null && t('recipes.shareOfCost', { percent: format.percent(share) }),
+                isCopy && t('recipes.copy'),
+              )}
+              value={<CostLabel helping={partOf(food, quantity)} />}
+              fraction={share}
+              onPress={
+                source
+                  ? () =>
+                      source.kind === 'product' && food.priceMinor === null
+                        ? setPricedId(source.id)
+                        : openFood(source)
+                  : undefined
+              }
+            />
+          );
+        })}
+      </Column>
       {pricedId && <FirstPriceSheet productId={pricedId} onClose={() => setPricedId(null)} />}
     </Card>
   );

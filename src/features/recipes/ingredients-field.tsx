@@ -5,6 +5,7 @@ import { CostLabel } from '@/components/diary/cost-label';
 import { useFormat } from '@/components/format/use-format';
 import { useSavedProduct } from '@/components/products/use-saved-product';
 import { AmountSheet } from '@/components/quantity/amount-sheet';
+import type { Food } from '@/domain/food/food';
 import { productChoice, type Product } from '@/domain/food/product';
 import { MAX_INGREDIENTS, type DraftProblems, type IngredientChoice } from '@/domain/recipes/draft';
 import { partOf } from '@/domain/recipes/part';
@@ -23,7 +24,7 @@ interface Props {
   readonly ingredients: Ingredients;
   readonly problem: DraftProblems['ingredients'];
   readonly savedProductId: string | undefined;
-  readonly runningCost: ReactNode;
+  readonly pot: Food | null;
   readonly isPicking: boolean;
   readonly onPicking: (isPicking: boolean) => void;
   readonly onChange: (update: (before: Ingredients) => Ingredients) => void;
@@ -34,7 +35,7 @@ export function IngredientsField({
   ingredients,
   problem,
   savedProductId,
-  runningCost,
+  pot,
   isPicking,
   onPicking,
   onChange,
@@ -70,7 +71,7 @@ export function IngredientsField({
       {isPicking && (
         <IngredientPicker
           recipeId={recipeId}
-          runningCost={runningCost}
+          pot={pot}
           onAdd={add}
           onTakeBack={(ingredient) => replace(ingredient, [])}
           onClose={() => onPicking(false)}

@@ -19,7 +19,7 @@ import { yieldText } from './recipe-text';
 const useStyles = makeStyles((colors) => ({
   line: { paddingVertical: 6, borderTopWidth: 1, borderColor: colors.line },
   head: { paddingBottom: space.xs },
-  name: { flex: 1.3 },
+  name: { flex: 1 },
   figure: { flex: 1, textAlign: 'right' },
 }));
 

@@ -11,7 +11,6 @@ import { draftOf, MAX_NOTES_LENGTH, potOfDraft, readDraft, type RecipeDraft } fr
 import type { Recipe } from '@/domain/recipes/recipe';
 import { saveRecipe } from '@/store/recipes/recipe-commands';
 import type { Focusable } from '@/ui/auto-focus';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
@@ -48,9 +47,7 @@ export function RecipeForm({ recipe, savedProductId }: Props): ReactNode {
     setDraft((before) => ({ ...before, ...changes }));
   const { details, problems } = readDraft(draft, format.marks);
   const shown = isChecked ? problems : {};
-  const runningCost = (
-    <RunningCost ingredients={draft.ingredients.length} pot={potOfDraft(draft, format.marks)} />
-  );
+  const pot = potOfDraft(draft, format.marks);
 
   function submit(): void {
     setChecked(true);
@@ -78,10 +75,7 @@ export function RecipeForm({ recipe, savedProductId }: Props): ReactNode {
       footer={
         <>
           <Notice tone="danger" text={error} />
-          <Row>
-            {runningCost}
-            <Button grow label={t('common.save')} onPress={submit} />
-          </Row>
+          <RunningCost pot={pot} buttonLabel={t('common.save')} onPress={submit} />
         </>
       }
     >
@@ -118,7 +112,7 @@ export function RecipeForm({ recipe, savedProductId }: Props): ReactNode {
         ingredients={draft.ingredients}
         problem={shown.ingredients}
         savedProductId={savedProductId}
-        runningCost={runningCost}
+        pot={pot}
         isPicking={isPicking}
         onPicking={setPicking}
         onChange={(update) => setDraft((before) => ({ ...before, ingredients: update(before.ingredients) }))}

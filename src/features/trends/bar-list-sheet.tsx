@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, UNKNOWN } from '@/components/format/formatter';
+import { UNKNOWN } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import type { Bar, Trend } from '@/domain/trends/trend';
 import { Column } from '@/ui/layout';
@@ -24,13 +24,11 @@ export function BarListSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const noteOf = (bar: Bar): string => {
-    const status = figure === 'cost' && statusOfBar(bar);
-    const amount = bar.target !== null && figureText(figure, bar.target, format);
-    return dotted(
-      status && t(`common.status.${status}`),
-      amount && t(figure === 'cost' ? 'trends.budgetOf' : 'trends.goalOf', { amount }),
-    );
+  const noteOf = (bar: Bar): string | undefined => {
+    const status = statusOfBar(bar);
+    if (status === null) return undefined;
+    const amount = figureText(figure, bar.target ?? 0, format);
+    return t(figure === 'cost' ? `trends.budgetOf.${status}` : 'trends.goalOf', { amount });
   };
   return (
     <Sheet title={title} subtitle={format.dayRange(range)} onClose={onClose}>

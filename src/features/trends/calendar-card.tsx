@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Flame from 'lucide-react-native/icons/flame';
-import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { BUDGET_STATUSES, statusOfBar } from './trend-text';
 
-const MARKS = { within: Check, close: Minus, over: ChevronsUp };
+const MARKS = { within: Check, close: EqualApproximately, over: ChevronsUp };
 
 const useStyles = makeStyles((colors) => ({
   day: { minWidth: 0, paddingTop: 3, justifyContent: 'flex-start' },
@@ -41,7 +41,7 @@ const useStyles = makeStyles((colors) => ({
   over: { backgroundColor: colors.dangerSoft },
   today: { borderWidth: 1.5, borderColor: colors.text },
   band: { height: 3 },
-  streak: { backgroundColor: colors.text },
+  streak: { backgroundColor: colors.accent },
   key: { width: 16, borderRadius: 2 },
 }));
 

@@ -17,13 +17,8 @@ export function Comparison({ trend, of }: { trend: Trend; of: 'total' | 'average
   const isWhole = before.range.to === rangeOf({ ...period, day: before.range.from }, firstWeekday).to;
   const name = isWhole ? periodName(period.span, before.range, format) : format.dayRange(before.range);
   return (
-    <>
-      <Text variant="label">
-        {comparisonText(figure, { before: before[of] ?? 0, now: trend[of] ?? 0 }, name, format, t)}
-      </Text>
-      {of === 'total' && before.days !== trend.days && (
-        <Text variant="note">{t('trends.daysBefore', { count: before.days })}</Text>
-      )}
-    </>
+    <Text variant="label">
+      {comparisonText(figure, { before: before[of] ?? 0, now: trend[of] ?? 0 }, name, format, t)}
+    </Text>
   );
 }

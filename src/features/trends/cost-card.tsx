@@ -8,18 +8,27 @@ import type { Period } from '@/domain/trends/period';
 import type { Trend } from '@/domain/trends/trend';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field-row';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Comparison } from './comparison';
 import { LackingLink } from './foot-link';
 import { PeriodStepper } from './period-stepper';
-import { Stat } from './stat';
 import { TrendChart } from './trend-chart';
 
 interface Props {
   readonly trend: Trend;
   readonly period: Period;
   readonly onShow: (period: Period) => void;
+}
+
+function Stat({ value, label }: { value: string; label: string }): ReactNode {
+  return (
+    <Column accessible gap="none">
+      <Text variant="heading">{value}</Text>
+      <Text variant="note">{label}</Text>
+    </Column>
+  );
 }
 
 function NothingToChart({ trend }: { trend: Trend }): ReactNode {
@@ -55,13 +64,15 @@ export function CostCard({ trend, period, onShow }: Props): ReactNode {
       ) : (
         <>
           <TrendChart trend={trend} onShow={onShow} />
-          <Row wrap top gap="lg">
-            <Stat value={format.money(average)} label={t('trends.perLoggedDay')} />
+          <FieldRow widths={[120, 120]}>
+            <Stat value={format.money(average)} label={t('trends.perLoggedDay', { count: days })} />
             {before?.average != null && (
-              <Stat value={format.money(before.average)} label={t('trends.perDayBefore')} />
+              <Stat
+                value={format.money(before.average)}
+                label={t('trends.perDayBefore', { count: before.days })}
+              />
             )}
-            <Stat value={format.number(days)} label={t('trends.daysLogged', { count: days })} />
-          </Row>
+          </FieldRow>
         </>
       )}
       <LackingLink {...trend} />

@@ -70,6 +70,11 @@ export function InflationCard(): ReactNode {
             </Text>
           </Column>
           {rises.length > 0 && (
+            <Text variant="label" tone="quiet" role="heading" aria-level={3}>
+              {t('trends.inflation.rises')}
+            </Text>
+          )}
+          {rises.length > 0 && (
             <TopRows
               title={t('trends.inflation.rises')}
               items={rises}

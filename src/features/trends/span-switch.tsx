@@ -13,7 +13,8 @@ const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: 25, backgroundColor: colors.bar },
   span: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.pill },
-  chosen: { backgroundColor: colors.accentSoft },
+  chosen: { backgroundColor: colors.barAccent },
+  chosenLabel: { color: colors.bar },
 }));
 
 export function SpanSwitch({ value, onChange }: { value: Span; onChange: (span: Span) => void }): ReactNode {
@@ -28,7 +29,7 @@ export function SpanSwitch({ value, onChange }: { value: Span; onChange: (span: 
           style={[styles.span, span === value && styles.chosen]}
           onPress={() => onChange(span)}
         >
-          <Text variant="label" tone={span === value ? 'accent' : 'onBar'} center>
+          <Text variant="label" tone="onBar" center style={span === value && styles.chosenLabel}>
             {t(`trends.spans.${span}`)}
           </Text>
         </Tap>

@@ -1,6 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { NUTRIENT_FILLS, STATUS_FILLS } from '@/components/diary/colors';
 import { useFormat } from '@/components/format/use-format';
 import { useGo } from '@/components/navigation/use-go';
@@ -11,8 +12,13 @@ import { BarChart, ChartKey, type ChartBar } from '@/ui/chart/bar-chart';
 import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { BarListSheet } from './bar-list-sheet';
 import { axisLabel, BUDGET_STATUSES, figureText, periodName, statusOfBar } from './trend-text';
+
+const styles = StyleSheet.create({
+  title: { marginTop: -space.md, marginBottom: -space.sm, marginRight: -space.sm },
+});
 
 /** A figure's bars against its budget or goal. A bar opens its day, or its week, month or year. */
 export function TrendChart({ trend, onShow }: { trend: Trend; onShow: (period: Period) => void }): ReactNode {
@@ -57,6 +63,17 @@ export function TrendChart({ trend, onShow }: { trend: Trend; onShow: (period: P
       : [];
   return (
     <Column gap="xs">
+      <Row gap="none" style={styles.title}>
+        <Text variant="note" grow>
+          {title}
+        </Text>
+        <IconButton
+          icon={List}
+          tone="accent"
+          label={t(`trends.charts.${kind}.asList`)}
+          onPress={() => setListOpen(true)}
+        />
+      </Row>
       <BarChart
         label={t('trends.chartSummary', {
           title,
@@ -67,22 +84,11 @@ export function TrendChart({ trend, onShow }: { trend: Trend; onShow: (period: P
         bars={chartBars}
         formatValue={tickText}
       />
-      <Row top gap="none">
-        <Column grow gap="none">
-          <Text variant="note">{title}</Text>
-          <Row wrap gap="md">
-            {hasTarget && <ChartKey label={t(`trends.charts.${kind}.target`)} />}
-            {statuses.map((status) => (
-              <ChartKey key={status} fill={STATUS_FILLS[status]} label={t(`trends.status.${status}`)} />
-            ))}
-          </Row>
-        </Column>
-        <IconButton
-          icon={List}
-          tone="accent"
-          label={t(`trends.charts.${kind}.asList`)}
-          onPress={() => setListOpen(true)}
-        />
+      <Row wrap gap="md">
+        {hasTarget && <ChartKey label={t(`trends.charts.${kind}.target`)} />}
+        {statuses.map((status) => (
+          <ChartKey key={status} fill={STATUS_FILLS[status]} label={t(`trends.status.${status}`)} />
+        ))}
       </Row>
       {isListOpen && (
         <BarListSheet title={title} trend={trend} onOpen={open} onClose={() => setListOpen(false)} />

@@ -55,5 +55,5 @@ export function axisLabel(
   if (step === 'year' || (step === 'month' && bars.length > 24))
     return from.endsWith('-01-01') ? from.slice(0, 4) : undefined;
   if (step === 'month') return format.day(from, bars.length > 12 ? 'monthYear' : 'monthShort');
-  return format.day(from, step === 'day' && bars.length <= 7 ? 'weekdayShort' : 'dayMonth');
+  return format.day(from, step === 'day' && bars.length <= 7 ? 'weekdayNarrow' : 'dayMonth');
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { TabPage } from '@/components/navigation/tab-page';
 import { useRead, useReadAhead } from '@/components/store/use-read';
 import { shifted, SPANS, type Period } from '@/domain/trends/period';
@@ -12,6 +12,7 @@ import { NutrientCard } from './nutrient-card';
 import { PaidCard } from './paid-card';
 import { SpanSwitch } from './span-switch';
 import { SpendingCard } from './spending-card';
+import { useAfterPaint } from './use-after-paint';
 import { useCalendar, usePeriod } from './use-period';
 
 /** The cards beneath the headline. They follow it a moment later, so that it never waits for them. */
@@ -48,7 +49,7 @@ const Details = memo(function Details({
 export function TrendsScreen(): ReactNode {
   const [period, show] = usePeriod();
   const trend = useRead(loadTrend, 'cost', period, useCalendar());
-  const detailed = useDeferredValue(trend);
+  const detailed = useAfterPaint(trend);
   return (
     <TabPage footer={<SpanSwitch value={period.span} onChange={(span) => show({ ...period, span })} />}>
       {trend && <CostCard trend={trend} period={period} onShow={show} />}

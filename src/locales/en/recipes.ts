@@ -59,8 +59,6 @@ export const recipes = {
     addOne: 'Add {{name}} to the recipe',
     pickHint: 'Type an amount with the food, such as "onion 150g", and press Enter.',
     added: 'Added {{amount}} {{name}}',
-    count_one: '{{count, number}} ingredient',
-    count_other: '{{count, number}} ingredients',
     none: 'Add at least one ingredient.',
     tooMany: 'A recipe can have at most {{max, number}} ingredients.',
     cycle: 'Recipes that contain this one are not listed.',

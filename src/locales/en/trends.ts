@@ -11,12 +11,10 @@ export const trends = {
     same: 'About the same as {{period}} ({{before}})',
     zero: 'Compared with {{before}} for {{period}}',
   },
-  daysBefore_one: 'That period had {{count, number}} logged day.',
-  daysBefore_other: 'That period had {{count, number}} logged days.',
-  perLoggedDay: 'per logged day',
-  perDayBefore: 'period before',
-  daysLogged_one: 'day logged',
-  daysLogged_other: 'days logged',
+  perLoggedDay_one: 'a day, over {{count, number}} logged day',
+  perLoggedDay_other: 'a day, over {{count, number}} logged days',
+  perDayBefore_one: 'in the period before, over {{count, number}} logged day',
+  perDayBefore_other: 'in the period before, over {{count, number}} logged days',
   logMeal: 'Log a meal',
   charts: {
     cost: {
@@ -38,7 +36,11 @@ export const trends = {
   },
   chartSummary: '{{title}}, {{range}}. Highest: {{highest}}, {{when}}.',
   status: { within: 'Within', close: 'Near', over: 'Over' },
-  budgetOf: 'Budget {{amount}}',
+  budgetOf: {
+    within: 'Within the budget of {{amount}}',
+    close: 'Near the budget of {{amount}}',
+    over: 'Over the budget of {{amount}}',
+  },
   goalOf: 'Goal {{amount}}',
   calendar: {
     title: 'Budget calendar',

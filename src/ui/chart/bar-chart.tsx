@@ -1,4 +1,4 @@
-import { curveStepAfter, line } from 'd3-shape';
+import { line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -37,13 +37,20 @@ function barPath(plot: Plot, bars: readonly ChartBar[], index: number, value: nu
   return `M${left} ${plot.y(0)}v${corner - height}${arc} ${-corner}h${width - 2 * corner}${arc} ${corner}V${plot.y(0)}z`;
 }
 
-function targetPath(plot: Plot, bars: readonly ChartBar[]): string | null {
-  const edges = bars.flatMap(({ target }, index) => [index, index + 1].map((edge) => ({ edge, target })));
-  return line<(typeof edges)[number]>()
-    .defined(({ target }) => target !== null)
-    .x(({ edge }) => plot.x(edge / bars.length))
-    .y(({ target }) => plot.y(target ?? 0))
-    .curve(curveStepAfter)(edges);
+/** Level stretches with no risers between them, which would crowd the bars where every target differs. */
+function targetPath(plot: Plot, bars: readonly ChartBar[]): string {
+  const stretch = line<[edge: number, target: number]>()
+    .x(([edge]) => plot.x(edge / bars.length))
+    .y(([, target]) => plot.y(target));
+  const paths = bars.map(({ target }, start) => {
+    if (target === null || target === bars[start - 1]?.target) return '';
+    const next = bars.findIndex((bar, index) => index > start && bar.target !== target);
+    return stretch([
+      [start, target],
+      [next === -1 ? bars.length : next, target],
+    ]);
+  });
+  return paths.join('');
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -99,7 +106,7 @@ export function BarChart({ bars, ...frame }: Props): ReactNode {
             />
           ))}
           <Path
-            d={targetPath(plot, bars) ?? ''}
+            d={targetPath(plot, bars)}
             fill="none"
             stroke={colors.text}
             strokeWidth={1.5}
