@@ -5,9 +5,11 @@ import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { FirstPriceSheet } from '@/components/recipes/first-price-sheet';
 import { useOpenFood } from '@/components/recipes/use-open-food';
+import { NUTRIENTS } from '@/domain/nutrition/nutrients';
 import { partOf } from '@/domain/recipes/part';
 import { shareOfCost } from '@/domain/recipes/pot';
 import type { Recipe } from '@/domain/recipes/recipe';
+import { foodLacks } from '@/domain/trends/filling-in';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { ShareRow } from '@/ui/share-row';
@@ -32,6 +34,7 @@ export function IngredientsCard({ recipe }: { recipe: Recipe }): ReactNode {
               note={dotted(
                 format.quantity(quantity),
                 share !== null && t('recipes.shareOfCost', { percent: format.percent(share) }),
+                NUTRIENTS.some((nutrient) => foodLacks(food, nutrient)) && t('recipes.lacksNutrient'),
                 isCopy && t('recipes.copy'),
               )}
               value={<CostLabel helping={partOf(food, quantity)} />}

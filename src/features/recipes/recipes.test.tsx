@@ -23,4 +23,4 @@ test('on a phone, a recipe is cooked and eaten, and Trends shows its cost', asyn
   expect(screen.getByRole('button', { name: 'Month' })).toBeSelected();
   expect(await screen.findByText('100% · 1 entry')).toBeOnTheScreen();
   expect(await screen.findByText('1-day streak')).toBeOnTheScreen();
-}, 60_000);
+});

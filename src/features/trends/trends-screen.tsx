@@ -15,6 +15,18 @@ import { SpendingCard } from './spending-card';
 import { useAfterPaint } from './use-after-paint';
 import { useCalendar, usePeriod } from './use-period';
 
+/** Reads the periods that are one tap away. It comes first, so that they wait behind no card's query. */
+function ReadNeighbours({ period }: { period: Period }): null {
+  const readAhead = useReadAhead();
+  const calendar = useCalendar();
+  useEffect(() => {
+    for (const span of SPANS)
+      readAhead(loadTrend, 'cost', { span, day: span === 'all' ? calendar.today : period.day }, calendar);
+    if (period.span !== 'all') readAhead(loadTrend, 'cost', shifted(period, -1), calendar);
+  }, [readAhead, period, calendar]);
+  return null;
+}
+
 /** The cards beneath the headline. They follow it a moment later, so that it never waits for them. */
 const Details = memo(function Details({
   trend,
@@ -23,15 +35,10 @@ const Details = memo(function Details({
   trend: Trend;
   onShow: (period: Period) => void;
 }): ReactNode {
-  const readAhead = useReadAhead();
-  const calendar = useCalendar();
   const { period } = trend;
-  useEffect(() => {
-    for (const span of SPANS) readAhead(loadTrend, 'cost', { ...period, span }, calendar);
-    if (period.span !== 'all') readAhead(loadTrend, 'cost', shifted(period, -1), calendar);
-  }, [readAhead, period, calendar]);
   return (
     <>
+      <ReadNeighbours period={period} />
       {trend.entries > 0 && (
         <>
           {period.span === 'month' && <CalendarCard trend={trend} />}

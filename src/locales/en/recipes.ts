@@ -19,6 +19,7 @@ export const recipes = {
   partNutrients: 'Some ingredients lack a nutrient, so these figures may be too low.',
   ingredients: 'Ingredients',
   shareOfCost: '{{percent}} of the cost',
+  lacksNutrient: 'lacks a nutrient',
   copy: 'kept copy',
   notes: 'Notes',
   cook: 'Cook',

@@ -1,11 +1,12 @@
-import type { DayRange } from '@/domain/days/day';
+import type { DayKey, DayRange } from '@/domain/days/day';
 import { minor, type Minor } from '@/domain/money/money';
 import type { Db } from '../db/store';
 import { loadBatchesAtHome, loadThrownAwayBatches, type BatchRemains } from '../recipes/batch-queries';
-import { loadShopMoney, type MoneySum, type ShopMoney } from '../shopping/shop-money';
+import { loadShopMoney, sumOfMoney, type MoneySum, type ShopMoney } from '../shopping/shop-money';
+import { loadPantry } from '../stock/pantry';
 import { loadPlaceShares } from './spending';
 
-/** What was thrown away and what is at home include cooked batches. */
+/** What was thrown away includes cooked batches. */
 export interface PaidAndEaten extends ShopMoney {
   /** At home, since meals out were not bought in a shop. */
   readonly eaten: MoneySum;
@@ -25,16 +26,20 @@ function withBatches(products: MoneySum, batches: readonly BatchRemains[]): Mone
 export async function loadPaidAndEaten(db: Db, range: DayRange): Promise<PaidAndEaten | null> {
   const money = await loadShopMoney(db, range);
   if (money === null) return null;
-  const [[home, out], thrownAway, atHome] = await Promise.all([
+  const [[home, out], batches] = await Promise.all([
     loadPlaceShares(db, range),
     loadThrownAwayBatches(db, range),
-    loadBatchesAtHome(db, range.to),
   ]);
   return {
     ...money,
     eaten: { totalMinor: home.costMinor, unpriced: home.unpriced },
     eatenOutMinor: out.costMinor,
-    thrownAway: withBatches(money.thrownAway, thrownAway),
-    atHome: withBatches(money.atHome, atHome),
+    thrownAway: withBatches(money.thrownAway, batches),
   };
+}
+
+/** Products and batches at the end of a day. It replays all stock, so periods that end on one day share it. */
+export async function loadWorthAtHome(db: Db, day: DayKey): Promise<MoneySum> {
+  const [pantry, batches] = await Promise.all([loadPantry(db, day), loadBatchesAtHome(db, day)]);
+  return withBatches(sumOfMoney(pantry.map(({ worthMinor }) => worthMinor)), batches);
 }

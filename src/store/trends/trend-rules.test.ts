@@ -15,7 +15,7 @@ import { saveTrip } from '../shopping/trip-commands';
 import { throwAway } from '../stock/stock-commands';
 import { loadInflation } from './inflation';
 import { fillIn, loadGaps, undoFillingIn } from './missing-figures';
-import { loadPaidAndEaten } from './paid-and-eaten';
+import { loadPaidAndEaten, loadWorthAtHome } from './paid-and-eaten';
 import { loadShares } from './spending';
 import { loadTrend } from './trend-queries';
 
@@ -138,10 +138,14 @@ it('accounts for all that was paid: eaten, thrown away or at home, cooked or not
   clock.set('2027-01-09');
   await store.write((tx) => endBatch(tx, batch.id, 'thrownAway'));
   await store.write((tx) => throwAway(tx, pasta.id, grams(250)));
-  const figures = ({ paid, eaten, thrownAway, atHome }) =>
-    [paid, eaten, thrownAway, atHome].map(({ totalMinor }) => totalMinor);
-  expect(figures(await money('2027-01-08'))).toEqual([2000, 200, 0, 1400 + 400]);
-  expect(figures(await money('2027-01-09'))).toEqual([2000, 200, 400 + 200, 1200]);
+  const figures = async (to) => {
+    const { paid, eaten, thrownAway } = await money(to);
+    return [paid, eaten, thrownAway, await store.read((db) => loadWorthAtHome(db, to))].map(
+      ({ totalMinor }) => totalMinor,
+    );
+  };
+  expect(await figures('2027-01-08')).toEqual([2000, 200, 0, 1400 + 400]);
+  expect(await figures('2027-01-09')).toEqual([2000, 200, 400 + 200, 1200]);
 });
 
 describe('filling in', () => {
