@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './chip';
-import { Row } from './layout';
+import { ChipLine } from './chip-line';
 
 interface Props<Value> {
   /** The group's name, for screen readers. */
@@ -12,11 +11,8 @@ interface Props<Value> {
   readonly onChange: (option: Value) => void;
   /** Tabs switch what a screen shows, and radios set a value. */
   readonly role?: 'radio' | 'tab';
-  /** Keeps to one line and scrolls sideways, where height is scarce. */
   readonly oneLine?: boolean;
 }
-
-const styles = StyleSheet.create({ line: { flexGrow: 0 } });
 
 /** One choice among a few, as chips. */
 export function Choices<Value extends string | number>({
@@ -28,8 +24,8 @@ export function Choices<Value extends string | number>({
   role = 'radio',
   oneLine,
 }: Props<Value>): ReactNode {
-  const chips = (
-    <Row wrap={!oneLine} role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label}>
+  return (
+    <ChipLine oneLine={oneLine} role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -39,17 +35,6 @@ export function Choices<Value extends string | number>({
           onPress={() => onChange(option)}
         />
       ))}
-    </Row>
-  );
-  if (!oneLine) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.line}
-    >
-      {chips}
-    </ScrollView>
+    </ChipLine>
   );
 }

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { MEALS, type Meal } from '@/domain/diary/meal';
 import { Choices } from '@/ui/choices';
 
-export function MealChoices({
-  value,
-  onChange,
-}: {
-  value: Meal | null;
-  onChange: (meal: Meal) => void;
-}): ReactNode {
+interface Props {
+  readonly value: Meal | null;
+  readonly onChange: (meal: Meal) => void;
+  readonly oneLine?: boolean;
+}
+
+export function MealChoices({ value, onChange, oneLine = true }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Choices
-      oneLine
+      oneLine={oneLine}
       label={t('common.meal')}
       options={MEALS}
       labelOf={(meal) => t(`common.meals.${meal}`)}

@@ -8,7 +8,7 @@ import { EntryRow } from '@/components/diary/entry-row';
 import { totalsNote } from '@/components/diary/helping-text';
 import { useEntryAct } from '@/components/diary/use-entry-change';
 import { useFormat } from '@/components/format/use-format';
-import type { DayKey } from '@/domain/days/day';
+import { addDays, type DayKey } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
 import type { Meal } from '@/domain/diary/meal';
 import { countedOn, totalsOf } from '@/domain/diary/totals';
@@ -56,7 +56,9 @@ export const MealCard = memo(function MealCard({
   const entries = dayEntries.filter((entry) => entry.meal === meal);
   const totals = totalsOf(countedOn(entries, today));
   const waiting = entries.length - totals.entries;
-  const suggestions = habits ? suggestionsFor(meal, entries, habits) : [];
+  // A meal of long ago is looked at, not added to.
+  const isSettled = entries.length > 0 && day < addDays(today, -1);
+  const suggestions = habits && !isSettled ? suggestionsFor(meal, entries, habits) : [];
   const note = totalsNote(totals, format, t);
   const eatAll = (): void =>
     act(meal + day, t('diary.markedEaten', { count: waiting }), (tx) =>
@@ -98,7 +100,7 @@ export const MealCard = memo(function MealCard({
         </Row>
       )}
       {suggestions.length > 0 && waiting === 0 && (
-        <SuggestionChips slot={{ day, meal }} suggestions={suggestions} />
+        <SuggestionChips slot={{ day, meal }} suggestions={suggestions} oneLine={entries.length > 0} />
       )}
       {entries.length + suggestions.length === 0 && (
         <Text variant="note" style={styles.empty}>

@@ -13,18 +13,18 @@ import { totalsOf } from '@/domain/diary/totals';
 import type { Suggestion } from '@/domain/suggestions/suggestions';
 import { logInSlot } from '@/store/diary/entry-commands';
 import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { ChipLine } from '@/ui/chip-line';
+
+interface Props {
+  readonly slot: Slot;
+  readonly suggestions: readonly Suggestion[];
+  readonly oneLine: boolean;
+}
 
 const ICONS = { repeat: Repeat, leftover: CookingPot, usual: undefined };
 
 /** One tap logs a chip. */
-export function SuggestionChips({
-  slot,
-  suggestions,
-}: {
-  slot: Slot;
-  suggestions: readonly Suggestion[];
-}): ReactNode {
+export function SuggestionChips({ slot, suggestions, oneLine }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -45,7 +45,7 @@ export function SuggestionChips({
   }
 
   return (
-    <Row wrap>
+    <ChipLine oneLine={oneLine}>
       {suggestions.map((suggestion) => {
         const { key, kind, helpings } = suggestion;
         const { name, detail } = titleOf(suggestion);
@@ -61,6 +61,6 @@ export function SuggestionChips({
           />
         );
       })}
-    </Row>
+    </ChipLine>
   );
 }
