@@ -52,8 +52,9 @@ export async function searchGeneric(
   const everyday = matchEverydayFoods(everydayFoods, terms);
   const others = await matchAllOfSr28(open, terms);
   const onlyTypos = [...everyday, ...others].every(({ supposesTypo }) => supposesTypo);
-  const shown = <Item>(found: Found<Item>[]): Item[] =>
-    found.filter(({ supposesTypo }) => onlyTypos || !supposesTypo).map(({ item }) => item);
+  function shown<Item>(found: Found<Item>[]): Item[] {
+    return found.filter(({ supposesTypo }) => onlyTypos || !supposesTypo).map(({ item }) => item);
+  }
 
   const first = shown(everyday).slice(0, MAX_EVERYDAY);
   // An everyday food that only its SR28 name matched, such as "catsup", is still shown by its plain name.
