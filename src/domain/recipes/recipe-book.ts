@@ -4,7 +4,7 @@ import { potOf } from './pot';
 import { sourceIds, type Ingredient, type Recipe, type StoredRecipe } from './recipe';
 
 /** The ingredient as its source is now. It keeps its copy where that is gone, or is measured differently. */
-export function currentIngredient(ingredient: Ingredient, current: Food | undefined): Ingredient {
+function currentIngredient(ingredient: Ingredient, current: Food | undefined): Ingredient {
   const fits = current !== undefined && amountOf(current, ingredient.quantity) !== null;
   return { ...ingredient, food: fits ? current : ingredient.food, isCopy: !fits };
 }

@@ -22,7 +22,7 @@ export interface Calendar {
 
 export const ALL_TIME: DayRange = { from: '0000-01-01' as DayKey, to: '9999-12-31' as DayKey };
 
-export function stepAround(step: Step, day: DayKey, firstWeekday: number): DayRange {
+function stepAround(step: Step, day: DayKey, firstWeekday: number): DayRange {
   if (step !== 'year') return periodOf(step, day, firstWeekday);
   const year = day.slice(0, 4);
   return { from: `${year}-01-01` as DayKey, to: `${year}-12-31` as DayKey };

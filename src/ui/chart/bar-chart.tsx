@@ -105,6 +105,8 @@ export function BarChart({ bars, ...frame }: Props): ReactNode {
                 .join('')}
             />
           ))}
+          {/* A halo, so that the line shows across bars of any colour. */}
+          <Path d={targetPath(plot, bars)} fill="none" stroke={colors.card} strokeWidth={3} opacity={0.75} />
           <Path
             d={targetPath(plot, bars)}
             fill="none"
