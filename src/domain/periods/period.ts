@@ -9,7 +9,7 @@ export function periodOf(period: BudgetPeriod, day: DayKey, firstWeekday: number
   return period === 'week' ? weekOf(day, firstWeekday) : monthOf(day);
 }
 
-export interface PeriodProgress {
+interface PeriodProgress {
   readonly status: BudgetStatus;
   /** Below 0 once the budget is passed. */
   readonly leftMinor: Minor;

@@ -2,7 +2,7 @@ import type { Meal } from '../diary/meal';
 import { totalsOf, type Totals } from '../diary/totals';
 import { groupBy, perMeal, type Sitting } from './sittings';
 
-export interface MealHabit {
+interface MealHabit {
   /** A usual meal is always proposed. Another is added only where the goals call for it. */
   readonly isUsual: boolean;
   readonly timesAWeek: number;

@@ -11,7 +11,7 @@ import { repertoireOf, withoutFoods, type Repertoire } from './repertoire';
 import type { PlanInput, Wishes } from './request';
 import { linkedByName, sittingsOf, slotKey, type Sitting } from './sittings';
 
-export interface Intake {
+interface Intake {
   readonly kcal: number;
   readonly protein: number;
 }

@@ -31,7 +31,7 @@ export interface ProposedDay {
   readonly proteinShort: number;
 }
 
-export interface Overspend extends Purse {
+interface Overspend extends Purse {
   readonly overMinor: Minor;
 }
 

@@ -8,7 +8,7 @@ import { groupBy, type Sitting } from './sittings';
 /** How many more times each thing may be served, by the name of its total. */
 export type Allowances = [total: string, times: number][];
 
-export interface RepeatLimits {
+interface RepeatLimits {
   readonly inWeek: Allowances;
   onDay(day: DayKey): Allowances;
 }

@@ -7,7 +7,7 @@ import { approximate } from '../numbers/ratio';
 import { dishOf, mainParts, type Dish, type DishPart } from './dish';
 
 /** The other amounts in which this person has had a food at this meal. */
-export type AmountsHad = (foodKey: string) => readonly DishPart[];
+type AmountsHad = (foodKey: string) => readonly DishPart[];
 
 /** What a person would weigh or pour, and in what steps. All else is counted. */
 const STEPS: Partial<Record<Measure, number>> = {

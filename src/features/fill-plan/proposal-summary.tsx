@@ -5,24 +5,15 @@ import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { totalsOf } from '@/domain/diary/totals';
 import { refKey } from '@/domain/food/food';
-import type { Proposal } from '@/domain/planning/proposal';
-import type { PlanInput, Wishes } from '@/domain/planning/request';
-import { allowFood, type Revision } from '@/domain/planning/revisions';
+import { allowFood } from '@/domain/planning/revisions';
 import { mealCount } from '@/domain/planning/sittings';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { Verdict } from './verdict';
+import { Verdict, type ProposalProps } from './verdict';
 
-interface Props {
-  readonly input: PlanInput;
-  readonly proposal: Proposal;
-  readonly wishes: Wishes;
-  readonly onRevise: (revision: Revision) => void;
-}
-
-export function ProposalSummary({ input, proposal, wishes, onRevise }: Props): ReactNode {
+export function ProposalSummary({ input, proposal, wishes, onRevise }: ProposalProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const excluded = input.foods.filter(({ origin }) => wishes.excludedFoods.has(refKey(origin)));

@@ -13,7 +13,7 @@ interface Solved {
   readonly proposal: Proposal;
 }
 
-export interface Proposing {
+interface Proposing {
   /** The last one stays on show while the next is worked out. */
   readonly proposal: Proposal | null;
   readonly wishes: Wishes;

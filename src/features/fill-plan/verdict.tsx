@@ -39,7 +39,7 @@ function missLines({ days }: Proposal, format: Formatter, t: TFunction): string[
   });
 }
 
-interface Props {
+export interface ProposalProps {
   readonly input: PlanInput;
   readonly proposal: Proposal;
   readonly wishes: Wishes;
@@ -47,7 +47,7 @@ interface Props {
 }
 
 /** Says whether the goals and the budget are met, and if not, which and by how much. */
-export function Verdict({ input, proposal, wishes, onRevise }: Props): ReactNode {
+export function Verdict({ input, proposal, wishes, onRevise }: ProposalProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();

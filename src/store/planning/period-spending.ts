@@ -3,7 +3,7 @@ import { minor, type Minor } from '@/domain/money/money';
 import type { Db } from '../db/store';
 import { loadDayTotals } from '../diary/day-totals';
 
-export interface Spending {
+interface Spending {
   readonly range: DayRange;
   readonly costMinor: Minor;
   readonly unpriced: number;
