@@ -1,6 +1,7 @@
 import { backupOf, deviceDiary } from '../../test/support/device-diary';
 import { seedDiary } from '../../test/support/seeded-diary';
 import { testClock } from '../../test/support/test-store';
+import { chooseCsv } from './csv';
 import { button } from './diary';
 import { expect } from './test';
 
@@ -13,12 +14,8 @@ export async function seededBackup(size) {
   return { bytes, ...seeded };
 }
 
-/** On the Data screen. */
-export async function chooseFile(page, bytes, name = 'backup.zip') {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
-}
+/** On the Data screen. The file's type says CSV, which the app must not go by. */
+export const chooseFile = (page, bytes, name = 'backup.zip') => chooseCsv(page, bytes, name);
 
 /** Replaces the diary with a backup, and stays on the Data screen. */
 export async function restoreBackup(page, bytes) {

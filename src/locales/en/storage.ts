@@ -20,7 +20,7 @@ export const storage = {
     title: 'Restore or import',
     text: 'Choose a backup, or a CSV file from this app, Cronometer, MyFitnessPal or Lose It. You see what it holds before anything changes.',
     button: 'Choose file',
-    limits: 'Backups up to {{backup, number}} MB, CSV files up to {{csv, number}} MB',
+    limits: 'Backups up to {{backup, number}}\u00a0MB, CSV files up to {{csv, number}}\u00a0MB',
     checking: 'Checking the backup',
   },
   refused: {

@@ -52,7 +52,7 @@ export function StartupNotice({ startup }: Props): ReactNode {
 
   if (preferences === null) return null;
   const header = (
-    <Text variant="label" tone="quiet" role="heading" center>
+    <Text variant="label" tone="quiet" role="heading" aria-level={1} center>
       {t('common.appName')}
     </Text>
   );

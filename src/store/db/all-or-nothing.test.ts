@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import {
   backupOf,
   contentsOf,
@@ -18,6 +19,24 @@ import { readBackup } from '../backup/read-backup';
 import { restore } from '../backup/restore';
 import { beginErase } from '../erase/erase';
 import { numberOf } from './catalog';
+
+function matchesIn(folders, pattern) {
+  return folders
+    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`))
+    .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
+    .flatMap((path) => Array.from(readFileSync(path, 'utf8').matchAll(pattern), (match) => match[1]));
+}
+
+/** The store's functions that take a transaction and that are imported from outside it. */
+function commandsOfScreens() {
+  const commands = matchesIn(['src/store'], /export (?:async )?function (\w+)[^(]*\([^:]*: Tx\b/g);
+  const imported = matchesIn(
+    ['src/features', 'src/components', 'src/shell'],
+    /import {([^}]*)} from '@\/store\//g,
+  );
+  const names = new Set(imported.flatMap((list) => list.match(/\w+/g)));
+  return commands.filter((name) => names.has(name));
+}
 
 test('a failure at any statement of any command leaves the diary as it was', async () => {
   const sql = openNodeSql();
@@ -48,7 +67,11 @@ test('a failure at any statement of any command leaves the diary as it was', asy
 
   await runEveryCommand(diary, run);
   await run(beginErase, USD);
-  expect(covered.size).toBeGreaterThan(0);
+  expect(commandsOfScreens()).toContain('logFood');
+  expect(
+    commandsOfScreens().filter((name) => !covered.has(name)),
+    'Add these to test/support/every-command.ts',
+  ).toEqual([]);
 });
 
 async function smallDiary(wrap) {
