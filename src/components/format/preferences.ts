@@ -31,5 +31,7 @@ export async function applyPreferences(settings: Settings): Promise<Preferences>
     energyUnit,
     t: i18n.getFixedT(language),
   });
+  // A count in a sentence is written like every other number: by the device's locale, whatever the language.
+  i18n.services.formatter?.add('number', (value: number) => format.number(value, 3));
   return { settings, format, language, locale: tag, measureSystem: measureSystemOf(region), firstWeekday };
 }
