@@ -20,7 +20,7 @@ import { space } from '@/ui/tokens';
 const styles = StyleSheet.create({
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   // Where the name would be squeezed, the price moves under it.
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   star: { alignItems: 'center', marginRight: -space.md },
 });
 

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../db/store';
 import { loadProducts } from './product-queries';
 
 /** The user's product with this very code. */
-export async function findProductByCode(db: Db, { readings }: Code): Promise<Product | null> {
+async function findProductByCode(db: Db, { readings }: Code): Promise<Product | null> {
   const rows = await db.selectFrom('product').select('id').where('barcode', 'in', readings).execute();
   const products = await loadProducts(
     db,
