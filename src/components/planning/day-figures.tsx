@@ -14,6 +14,7 @@ import type { Colors } from '@/ui/tokens';
 import { NUTRIENT_FILLS, STATUS_FILLS, STATUS_TONES } from '../diary/colors';
 import { dotted } from '../format/formatter';
 import { useFormat } from '../format/use-format';
+import { useToday } from '../store/use-today';
 
 interface FigureProps {
   readonly value: string;
@@ -25,7 +26,8 @@ interface FigureProps {
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '50%' },
+  heading: { flexGrow: 1, flexShrink: 1 },
+  status: { maxWidth: '100%' },
   figures: { flexWrap: 'wrap' },
   figure: { flexGrow: 1, flexBasis: 76, minWidth: 'auto' },
 });
@@ -51,13 +53,23 @@ function budgetOf({ day, totals, targets }: Props): Minor | null {
   return totals.priced > 0 ? budgetOn(targets, day) : null;
 }
 
-/** The colour of the day's cost, in words. */
-export function DayStatus(props: Props): ReactNode {
+/** The day's name, with the colour of its cost in words. With large text that goes below the name. */
+export function DayHeading(props: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
   const budget = budgetOf(props);
-  if (budget === null) return null;
-  const status = budgetStatus(props.totals.costMinor, budget);
-  return <Tag tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} style={styles.status} />;
+  const status = budget === null ? null : budgetStatus(props.totals.costMinor, budget);
+  return (
+    <Row wrap spread style={styles.heading}>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {format.nearDay(props.day, today)}
+      </Text>
+      {status && (
+        <Tag tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} style={styles.status} />
+      )}
+    </Row>
+  );
 }
 
 /** A day's cost, energy and protein, each against the budget or goal that holds on that day. */

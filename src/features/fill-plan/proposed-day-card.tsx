@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
-import { DayFigures, DayStatus } from '@/components/planning/day-figures';
+import { DayFigures, DayHeading } from '@/components/planning/day-figures';
 import { MealRow } from '@/components/planning/meal-row';
 import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
@@ -85,11 +85,8 @@ export function ProposedDayCard({ proposed, targets, wishes, onRevise, onSwap }:
   }
 
   return (
-    <Card
-      title={title}
-      aside={<DayStatus day={day} totals={totals} targets={targets} />}
-      testID={`proposed-day-${day}`}
-    >
+    <Card testID={`proposed-day-${day}`}>
+      <DayHeading day={day} totals={totals} targets={targets} />
       {totals.entries > 0 && <DayFigures day={day} totals={totals} targets={targets} />}
       {misses !== '' && (
         <Text variant="note" tone="warning">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
-import { DayFigures, DayStatus } from '@/components/planning/day-figures';
+import { DayFigures, DayHeading } from '@/components/planning/day-figures';
 import { MealRow } from '@/components/planning/meal-row';
 import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
@@ -14,6 +14,7 @@ import { MEALS } from '@/domain/diary/meal';
 import { totalsOf } from '@/domain/diary/totals';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 import { EmptySlots } from './empty-slots';
 import type { PlanPlace } from './plan-sheet';
@@ -35,22 +36,16 @@ export function DayCard({ day, entries, targets, onOpen }: Props): ReactNode {
   const totals = totalsOf(entries);
   const empty = meals.filter(({ helpings }) => helpings.length === 0);
   return (
-    <Card
-      rows
-      title={title}
-      testID={`plan-day-${day}`}
-      aside={
-        <>
-          <DayStatus day={day} totals={totals} targets={targets} />
-          <IconButton
-            icon={Ellipsis}
-            tone="quiet"
-            label={t('plan.day.more', { day: title })}
-            onPress={() => onOpen({ day })}
-          />
-        </>
-      }
-    >
+    <Card rows testID={`plan-day-${day}`}>
+      <Row>
+        <DayHeading day={day} totals={totals} targets={targets} />
+        <IconButton
+          icon={Ellipsis}
+          tone="quiet"
+          label={t('plan.day.more', { day: title })}
+          onPress={() => onOpen({ day })}
+        />
+      </Row>
       {entries.length > 0 && (
         <View style={styles.figures}>
           <DayFigures day={day} totals={totals} targets={targets} />
