@@ -1,9 +1,11 @@
 import { en } from './en';
+import type { Strings } from './plurals';
 
 /** Each is named in itself, and loaded when it is first used. */
 export const LANGUAGES = {
   en: { name: 'English', load: async () => en },
-} as const satisfies Record<string, { name: string; load: () => Promise<object> }>;
+  de: { name: 'Deutsch', load: async () => (await import('./de')).de },
+} as const satisfies Record<string, { name: string; load: () => Promise<Strings> }>;
 
 export type Language = keyof typeof LANGUAGES;
 

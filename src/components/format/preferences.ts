@@ -1,7 +1,7 @@
 import { measureSystemOf, type MeasureSystem } from '@/domain/amounts/measures';
 import { i18n, languageFor, switchLanguage } from '@/locales/i18n';
 import type { Language } from '@/locales/languages';
-import { deviceLocale } from '@/platform/locale';
+import { declareLanguage, deviceLocale } from '@/platform/locale';
 import type { Settings } from '@/store/settings/settings';
 import { createFormatter, type Formatter } from './formatter';
 
@@ -22,6 +22,7 @@ export async function applyPreferences(settings: Settings): Promise<Preferences>
   const { tag, languages, region, firstWeekday } = deviceLocale();
   const language = languageFor(settings.language, languages);
   await switchLanguage(language);
+  declareLanguage(language);
   const dateLocale = settings.language === null ? tag : [language, region].filter(Boolean).join('-');
   const { currency, energyUnit } = settings;
   const format = createFormatter({

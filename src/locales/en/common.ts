@@ -6,7 +6,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   undo: 'Undo',
   tryAgain: 'Try again',

@@ -20,3 +20,6 @@ export function deviceLocale(): DeviceLocale {
 export function deviceCurrency(): Currency {
   return currencyOf(getLocales()[0].currencyCode ?? 'USD', deviceLocale().tag);
 }
+
+/** A phone has no setting for the language of a whole screen, so its screen reader keeps the device's. */
+export function declareLanguage(_language: string): void {}

@@ -28,3 +28,8 @@ export function deviceCurrency(): Currency {
   const currencies: Record<string, string | undefined> = countryToCurrency;
   return currencyOf(currencies[region ?? ''] ?? 'USD', tag);
 }
+
+/** Screen readers choose their voice by this, and the browser whether to offer a translation. */
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,33 @@
+export const settings = {
+  saved: 'Gespeichert',
+  none: 'Keins',
+  zero: 'Gib mehr als 0 ein oder lass das Feld leer.',
+  budget: {
+    title: 'Budget',
+    day: 'Tagesbudget',
+    week: 'Wochenbudget',
+    month: 'Monatsbudget',
+    note: 'Für die Kosten dessen, was du isst. Änderungen gelten ab heute, vergangene Tage behalten ihr Budget.',
+  },
+  goals: { title: 'Tagesziele', kcal: 'Energie', protein: 'Eiweiß', carbs: 'Kohlenhydrate', fat: 'Fett' },
+  display: 'Einheiten und Sprache',
+  energyUnit: 'Energie in',
+  language: 'Sprache',
+  deviceLanguage: 'Wie das Gerät',
+  currency: {
+    title: 'Währung',
+    symbol: 'Währungssymbol',
+    example: 'Angezeigt als {{amount}}',
+    notASymbol: 'Verwende Buchstaben oder ein Zeichen, keine Ziffern.',
+    search: 'Währung suchen',
+    neverConverted: 'Deine Beträge bleiben gleich. Es wird nichts umgerechnet.',
+    noMatch: 'Keine Währung heißt so. Versuche ihren Code aus drei Buchstaben, z. B. EUR.',
+    changed: 'Die Währung ist jetzt {{code}}',
+    roundTitle: 'Beträge für {{code}} runden?',
+    roundText:
+      '{{code}} hat weniger Nachkommastellen, deshalb werden gespeicherte Preise und Kosten gerundet: Aus {{before}} wird {{after}}. Es wird nichts umgerechnet, und die Nachkommastellen kommen bei einem erneuten Wechsel nicht zurück.',
+    roundConfirm: 'Runden und wechseln',
+  },
+  dataNote: 'Backup, Import und Export',
+  links: { Data: 'Daten', Widgets: 'Widgets', Privacy: 'Datenschutz', About: 'Über die App' },
+} as const;
