@@ -1,0 +1,143 @@
+export const csv = {
+  export: {
+    title: 'Hojas de cálculo',
+    text: 'Cada registro con su coste y sus nutrientes, para Excel, Numbers o LibreOffice.',
+    entries: 'Exportar CSV',
+    products: 'Exportar productos',
+    days: 'Exportar totales diarios',
+    working: 'Escribiendo el archivo',
+    failed:
+      'No se pudo exportar el archivo. Comprueba que hay espacio libre en el dispositivo e inténtalo de nuevo.',
+  },
+  reading: 'Leyendo el archivo',
+  importing: 'Importando',
+  import: 'Importar',
+  kinds: {
+    diary: 'Diario de comidas',
+    cronometer: 'Diario de Cronometer',
+    myFitnessPal: 'Comidas de MyFitnessPal',
+    loseIt: 'Diario de Lose It!',
+    products: 'Lista de productos',
+  },
+  refusedTitle: 'No se puede importar este archivo',
+  refused: {
+    empty: 'El archivo está vacío. Expórtalo o guárdalo de nuevo.',
+    notUtf8:
+      'No es una copia de seguridad ni un CSV en UTF-8, así que su texto saldría ilegible. Ábrelo en una hoja de cálculo, elige Guardar como y luego «CSV UTF-8».',
+    noHeader:
+      'No es una copia de seguridad ni una tabla que la app conozca. Un diario necesita una fila de encabezados con «fecha» y «nombre», y una lista de productos, con «nombre» y «package size».',
+    noNameColumn:
+      'No tiene una columna con los nombres de los alimentos. Ponle a esa columna el encabezado «nombre».',
+    noDateColumn:
+      'No tiene una columna de fechas. Ponle a esa columna el encabezado «fecha». Una lista de productos necesita «package size» y no debe tener «comida».',
+    dailyTotals:
+      'Contiene totales diarios, pero no alimentos. Elige el archivo con los registros o las raciones.',
+    tooLarge: 'Ocupa más de {{megabytes, number}} MB. Divídelo en archivos más pequeños.',
+    tooManyRows: 'Tiene más de {{rows, number}} filas. Divídelo en archivos más pequeños.',
+    tooManyProducts: 'Tiene más de {{products, number}} productos. Divídelo en archivos más pequeños.',
+    rowTooLong:
+      'Una fila supera los {{characters, number}} caracteres. Busca unas comillas (") que no se cierran.',
+    failed: 'Algo falló al leerlo y no se cambió nada. Inténtalo de nuevo.',
+  },
+  noRows: 'El archivo tiene encabezados, pero ningún alimento que importar.',
+  products_one: '{{count, number}} producto',
+  products_other: '{{count, number}} productos',
+  prices_one: '{{count, number}} precio',
+  prices_other: '{{count, number}} precios',
+  noCosts: 'Este archivo no tiene precios',
+  firstRows: 'Las primeras filas',
+  notes: {
+    knownEntries_one: '{{count, number}} registro ya está en tu diario y no se añade otra vez.',
+    knownEntries_other: '{{count, number}} registros ya están en tu diario y no se añaden otra vez.',
+    knownProducts_one:
+      '{{count, number}} fila repite un producto que ya tienes o que ya figura en el archivo. Solo añade un precio nuevo.',
+    knownProducts_other:
+      '{{count, number}} filas repiten productos que ya tienes o que ya figuran en el archivo. Solo añaden precios nuevos.',
+    planned_one: '{{count, number}} registro está previsto y contará cuando lo marques como comido.',
+    planned_other: '{{count, number}} registros están previstos y contarán cuando los marques como comidos.',
+    lacking_one:
+      'Falta un nutriente en {{count, number}} registro, así que los totales solo cuentan lo conocido.',
+    lacking_other:
+      'Falta un nutriente en {{count, number}} registros, así que los totales solo cuentan lo conocido.',
+    notFood_one: '{{count, number}} fila es de ejercicio, está eliminada o es una suma, y se omite.',
+    notFood_other: '{{count, number}} filas son de ejercicio, están eliminadas o son sumas, y se omiten.',
+    nameShortened_one: 'Se acorta {{count, number}} nombre largo.',
+    nameShortened_other: 'Se acortan {{count, number}} nombres largos.',
+    costRounded_one: '{{count, number}} importe tiene más decimales que tu moneda y se redondea.',
+    costRounded_other: '{{count, number}} importes tienen más decimales que tu moneda y se redondean.',
+    barcodeMistyped_one:
+      '{{count, number}} código de barras tiene mal el dígito de control y quizá no se pueda escanear.',
+    barcodeMistyped_other:
+      '{{count, number}} códigos de barras tienen mal el dígito de control y quizá no se puedan escanear.',
+    unusedColumns: 'Columnas que no se importan: {{columns}}.',
+  },
+  ask: {
+    first: 'Este archivo se puede leer de varias formas. Elige abajo para ver la vista previa.',
+    date: '¿Qué día es {{text}}, en la línea {{line, number}}?',
+    number: '¿Qué número es {{text}}, en la línea {{line, number}}?',
+    thousands: '{{number}} (miles)',
+    decimals: 'Aprox. {{number}} (decimales)',
+    currency: 'Este archivo tiene precios en {{signs}} y tu diario está en {{code}}.',
+    currencyNote: 'No se convierte nada. Para usar la moneda del archivo, cámbiala antes en Ajustes.',
+    keep: 'Mantener las cifras',
+    leaveOut: 'Importar sin precios',
+  },
+  meals: {
+    named_one: 'Comida para «{{name}}» ({{count, number}} fila)',
+    named_other: 'Comida para «{{name}}» ({{count, number}} filas)',
+    unnamed_one: 'Comida para {{count, number}} fila que no indica ninguna',
+    unnamed_other: 'Comida para {{count, number}} filas que no indican ninguna',
+    byTime: 'Según la hora',
+    more_one:
+      '{{count, number}} nombre de comida menos frecuente se asigna por su texto o su hora, o si no, a Tentempiés.',
+    more_other:
+      '{{count, number}} nombres de comida menos frecuentes se asignan por su texto o su hora, o si no, a Tentempiés.',
+  },
+  problems: {
+    title_one: '{{count, number}} fila no se puede leer y se omite',
+    title_other: '{{count, number}} filas no se pueden leer y se omiten',
+    showAll: 'Mostrar todas',
+    line: 'Línea {{line, number}}: {{reason}}',
+    brokenQuotes: 'Hay unas comillas mal puestas, así que esta fila se mezcla con las siguientes.',
+    tooManyCells: 'Tiene más celdas que encabezados. Pon entre comillas el texto que lleve comas.',
+    cutOff: 'El archivo termina a mitad de esta fila. Puede que esté cortado.',
+    required: '«{{column}}» está vacío.',
+    notANumber: '«{{value}}» en «{{column}}» no es un número en la unidad de esa columna.',
+    negative: '«{{value}}» en «{{column}}» es menor que 0.',
+    zero: '«{{column}}» debe ser mayor que 0.',
+    tooPrecise: '«{{value}}» en «{{column}}» tiene demasiados decimales.',
+    tooLarge: '«{{value}}» en «{{column}}» es demasiado grande.',
+    tooLong: 'El texto de «{{column}}» es demasiado largo.',
+    notADate: '«{{value}}» no es una fecha. Escríbela como 2026-12-31.',
+    tooFarAhead: '{{value}} queda más allá de donde llega el diario.',
+    notYesOrNo: '«{{value}}» en «{{column}}» no es ni sí ni no.',
+    notAUnit: '«{{value}}» en «{{column}}» necesita una unidad como g, ml o ud.',
+    notABarcode: '«{{value}}» no es un código de barras de 8 a 14 dígitos.',
+    barcodeRounded:
+      'Una hoja de cálculo ha redondeado el código de barras a {{value}}. Da formato de texto a esa columna y escríbelo de nuevo.',
+    needsPieceWeight: 'Mezcla unidades con peso o volumen, y eso requiere una columna «grams per piece».',
+    needsDensity: 'Mezcla volumen con peso o unidades, y eso requiere una columna «grams per ml».',
+  },
+  result: {
+    entries_one: '{{count, number}} registro importado',
+    entries_other: '{{count, number}} registros importados',
+    products_one: '{{count, number}} producto importado',
+    products_other: '{{count, number}} productos importados',
+    prices_one: '{{count, number}} precio importado',
+    prices_other: '{{count, number}} precios importados',
+    nothing: '0 filas importadas: ya las tienes todas',
+    skipped_one: 'No se pudo leer {{count, number}} fila.',
+    skipped_other: 'No se pudieron leer {{count, number}} filas.',
+    open: 'Ver',
+  },
+  undo: {
+    recent: 'Importaciones recientes',
+    label: 'Deshacer {{name}}',
+    title: '¿Deshacer esta importación?',
+    text: 'Se elimina lo que añadió {{name}}, incluidos los registros que hayas editado después. Los productos que hayas usado o editado se quedan.',
+    confirm: 'Eliminar',
+    done: 'Importación deshecha',
+    kept_one: 'Importación deshecha. Se queda {{count, number}} producto que usas.',
+    kept_other: 'Importación deshecha. Se quedan {{count, number}} productos que usas.',
+  },
+} as const;

@@ -1,0 +1,133 @@
+export const storage = {
+  title: 'Tus datos',
+  backup: {
+    title: 'Copia de seguridad',
+    text: 'Tu diario solo está en este dispositivo. Una copia de seguridad es un archivo con todo, fotos incluidas. Guárdala en otro sitio.',
+    button: 'Hacer copia',
+    working: 'Haciendo la copia',
+    last: 'Última copia: {{day}}',
+    never: 'Aún no hay copia de seguridad',
+    made: 'Copia hecha. Comprueba que {{name}} queda guardado fuera de este dispositivo.',
+    failed:
+      'No se pudo hacer la copia. Comprueba que hay espacio libre en el dispositivo e inténtalo de nuevo.',
+    tooLarge: 'La copia ocuparía más de {{megabytes, number}} MB. Quita algunas fotos e inténtalo de nuevo.',
+  },
+  reminder: {
+    text: 'Un mes de tus registros no tiene copia de seguridad. Si pierdes este dispositivo, los pierdes también.',
+    open: 'Hacer copia',
+    dismiss: 'Ahora no',
+  },
+  choose: {
+    title: 'Restaurar o importar',
+    text: 'Elige una copia de seguridad o un archivo CSV de esta app, Cronometer, MyFitnessPal o Lose It. Verás lo que contiene antes de que cambie nada.',
+    button: 'Elegir archivo',
+    limits: 'Copias de hasta {{backup, number}} MB, archivos CSV de hasta {{csv, number}} MB',
+    checking: 'Comprobando la copia',
+  },
+  refused: {
+    foreign:
+      'Es un archivo ZIP o un libro de hojas de cálculo, no una copia de seguridad de esta app. Descomprímelo o guárdalo como CSV, y elige el archivo CSV.',
+    cutOff:
+      'Este archivo está incompleto: le falta el final. Cópialo o descárgalo de nuevo. No se cambió nada.',
+    damaged: 'Esta copia de seguridad está dañada, así que no se cambió nada. Prueba con otra.',
+    newer:
+      'Esta copia se hizo con una versión más reciente de la app. Actualiza la app e inténtalo de nuevo.',
+    tooLarge:
+      'Este archivo es demasiado grande. Una copia puede ocupar {{packed, number}} MB, y {{unpacked, number}} MB descomprimida.',
+    unreadable: 'No se pudo leer y no se cambió nada. Inténtalo de nuevo.',
+    where: 'El fallo está en {{part}}.',
+  },
+  preview: {
+    title: '¿Reemplazar tu diario?',
+    madeAt: 'Tal como estaba el {{day}}, {{time}}',
+    before: 'Ahora',
+    after: 'Después',
+    spoken: '{{name}}: {{before}} ahora, {{after}} tras restaurar',
+    entries: 'Registros',
+    products: 'Productos',
+    recipes: 'Recetas',
+    trips: 'Compras',
+    firstDay: 'Primer día',
+    lastDay: 'Último día',
+    currencyCode: 'Moneda',
+    none: 'Ninguno',
+    empty: 'Esta copia está vacía: no tiene registros ni productos.',
+    older: 'Esta copia es más antigua que tu diario, que llega hasta el {{day}}.',
+    lost_one: '{{count, number}} registro que tienes ahora no está en ella y se eliminará.',
+    lost_other: '{{count, number}} registros que tienes ahora no están en ella y se eliminarán.',
+    safety: 'Antes se guarda una copia preventiva de lo que tienes ahora, para que puedas deshacerlo.',
+    button: 'Restaurar',
+    working: 'Restaurando',
+  },
+  restored: {
+    title_one: '{{count, number}} registro restaurado',
+    title_other: '{{count, number}} registros restaurados',
+    text: 'Lo que tenías antes se conserva abajo como copia preventiva.',
+    open: 'Abrir el diario',
+    undoing: 'Recuperando tu diario',
+    undone: 'Tu diario vuelve a estar como antes',
+  },
+  copies: {
+    title: 'Copias en este dispositivo',
+    text: 'La app las guarda por si hay un error. Se pierden con el dispositivo, así que no sustituyen a una copia de seguridad.',
+    name: '{{day}}, {{time}}',
+    daily: 'Copia diaria',
+    upgrade: 'Antes de actualizar la app',
+    restore: 'Copia preventiva',
+  },
+  erase: {
+    row: 'Borrar todos los datos',
+    title: '¿Borrar todos los datos?',
+    text: 'Se eliminan de este dispositivo todos los registros, productos, recetas, fotos y ajustes, junto con las copias de la app. No se puede deshacer. Las copias de seguridad que guardaste en otro sitio se conservan.',
+    word: 'BORRAR',
+    field: 'Escribe {{word}} para confirmar',
+    wrongWord: 'Escribe la palabra {{word}}.',
+    confirm: 'Borrar todo',
+    working: 'Borrando',
+    done: 'Se ha borrado todo',
+    unfinished:
+      'Tu diario está borrado, pero algunos de sus archivos aún no se han podido eliminar. Inténtalo de nuevo, o la app lo hará la próxima vez que se abra.',
+  },
+  startup: {
+    elsewhere: {
+      title: 'Tu diario está abierto en otra pestaña',
+      text: 'Solo puede estar abierto en una pestaña a la vez. Cierra la otra o trae el diario aquí.',
+    },
+    taken: {
+      title: 'Tu diario ha pasado a otra pestaña',
+      text: 'Todo lo que guardaste aquí también está allí.',
+    },
+    takeOver: 'Usarlo aquí',
+    newer: {
+      title: 'Este diario necesita una app más reciente',
+      text: 'La última vez se abrió con una versión más reciente de Food Cost Tracker. Actualiza la app para continuar. No se ha cambiado nada.',
+    },
+    noStorage: {
+      title: 'La app no puede acceder a sus archivos',
+      text: 'No se ha cambiado nada. En un navegador, sal de la navegación privada y permite que este sitio guarde datos. Luego abre la app de nuevo.',
+    },
+    broken: {
+      title: 'Tu diario no se abre',
+      text: 'No se ha cambiado ni eliminado nada. Si el dispositivo está lleno, libera espacio e inténtalo de nuevo.',
+    },
+    missing: {
+      title: 'No se encuentra tu diario',
+      text: 'La app aún tiene sus propias copias. Elige una para continuar.',
+    },
+    copies: 'Volver a una copia',
+    useCopy: {
+      title: '¿Volver a esta copia?',
+      text: 'Tu diario quedará como estaba el {{day}}, {{time}}. El archivo que no se abre se conserva en este dispositivo.',
+      confirm: 'Usar esta copia',
+      failed: 'No se pudo usar esta copia. Prueba con otra o libera espacio.',
+    },
+    afresh: {
+      button: 'Empezar con un diario vacío',
+      title: '¿Empezar con un diario vacío?',
+      text: 'Después podrás restaurar una copia de seguridad desde Ajustes. El archivo que no se abre se conserva en este dispositivo.',
+      confirm: 'Empezar de cero',
+    },
+    saveFile: 'Guardar el archivo del diario',
+    saveFailed: 'No se pudo guardar el archivo.',
+  },
+} as const;
