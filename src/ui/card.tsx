@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Row } from './layout';
+import { SplitRow } from './split-row';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -24,12 +24,11 @@ export function Card({ title, aside, rows, style, children, ...rest }: Props): R
   return (
     <View {...rest} style={[styles.card, rows && styles.rows, style]}>
       {title !== undefined && (
-        <Row style={rows && styles.rowsTitle}>
-          <Text variant="heading" role="heading" aria-level={2} grow>
+        <SplitRow end={aside} style={rows && styles.rowsTitle}>
+          <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
-          {aside}
-        </Row>
+        </SplitRow>
       )}
       {children}
     </View>

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme';
 import { space } from './tokens';
 
 interface Props {
@@ -15,7 +16,7 @@ const styles = StyleSheet.create({
 
 /** Fields side by side. On a narrow screen, or with large text, they wrap. */
 export function FieldRow({ widths, children }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useTheme();
   return (
     <View style={styles.row}>
       {Children.map(children, (child, index) => (

@@ -4,9 +4,9 @@ import { TextInput } from 'react-native-paper';
 import { useAutoFocus, type Focusable } from './auto-focus';
 import { Column, Row } from './layout';
 import { PAPER_THEMES } from './paper-theme';
-import { Text } from './text';
-import { useScheme } from './theme';
-import { space } from './tokens';
+import { LARGE_TEXT_MAX_SCALE, Text } from './text';
+import { useTheme } from './theme';
+import { CHARACTER_WIDTH, space, type } from './tokens';
 
 type InputProps = Pick<
   TextInputProps,
@@ -54,11 +54,25 @@ const KEYPADS = {
   }),
 } as const satisfies Record<string, object>;
 
+const SIZES = {
+  usual: { fontSize: 16, maxScale: 2 },
+  large: { fontSize: 28, maxScale: LARGE_TEXT_MAX_SCALE },
+};
+const HEIGHT_AROUND_TEXT = 32;
+/** A suffix must leave room for what is typed. */
+const SUFFIX = { maxScale: 1.3, maxWidth: 140 };
+
 const styles = StyleSheet.create({
-  input: { minHeight: 48, fontSize: 16 },
-  large: { minHeight: 60, fontSize: 28, fontWeight: '700' },
+  large: { fontWeight: '700' },
   content: { minWidth: 0, fontVariant: ['tabular-nums'] },
-  suffix: { position: 'absolute', top: 0, bottom: 0, right: space.md, pointerEvents: 'none' },
+  suffix: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    maxWidth: SUFFIX.maxWidth,
+    pointerEvents: 'none',
+  },
 });
 
 export function Field({
@@ -78,6 +92,10 @@ export function Field({
   const noteId = useId();
   useImperativeHandle(ref, () => ({ focus: () => field.current?.focus() }), []);
   useAutoFocus(field, autoFocus);
+  const { scheme, fontScale, textZoom } = useTheme();
+  const { fontSize, maxScale } = SIZES[large ? 'large' : 'usual'];
+  const suffixWidth =
+    (suffix?.length ?? 0) * type.body.fontSize * CHARACTER_WIDTH * Math.min(fontScale, SUFFIX.maxScale);
   const note = error || hint;
   return (
     <Column gap="xs" grow={grow}>
@@ -93,7 +111,7 @@ export function Field({
             field.current = instance as Focusable | null;
           }}
           mode="outlined"
-          theme={PAPER_THEMES[useScheme()]}
+          theme={PAPER_THEMES[scheme]}
           dense
           autoComplete="off"
           enterKeyHint={input.multiline ? undefined : 'done'}
@@ -106,15 +124,22 @@ export function Field({
           error={Boolean(error)}
           {...KEYPADS[keypad]}
           {...input}
-          style={large ? styles.large : styles.input}
+          maxFontSizeMultiplier={maxScale}
+          style={[
+            large && styles.large,
+            {
+              fontSize: fontSize * Math.min(textZoom, maxScale),
+              minHeight: HEIGHT_AROUND_TEXT + fontSize * Math.min(Math.max(fontScale, 1), maxScale),
+            },
+          ]}
           contentStyle={[
             styles.content,
-            suffix !== undefined && { paddingRight: space.lg + suffix.length * 9 },
+            suffix !== undefined && { paddingRight: space.lg + Math.min(suffixWidth, SUFFIX.maxWidth) },
           ]}
         />
         {suffix !== undefined && (
           <Row style={styles.suffix}>
-            <Text tone="quiet" aria-hidden>
+            <Text tone="quiet" aria-hidden numberOfLines={1} maxFontSizeMultiplier={SUFFIX.maxScale}>
               {suffix}
             </Text>
           </Row>

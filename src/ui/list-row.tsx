@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { useSplitStyles } from './split-row';
 import { Tap, type TapProps } from './tap';
 import { Text, type Tone } from './text';
 import { space } from './tokens';
@@ -20,7 +21,8 @@ interface Props extends Omit<TapProps, 'children'> {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48, paddingVertical: 6 },
+  row: { minHeight: 48, paddingVertical: 6 },
+  sides: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1 },
 });
 
@@ -35,18 +37,33 @@ export function ListRow({
   style,
   ...tap
 }: Props): ReactNode {
-  const content = (
+  const split = useSplitStyles();
+  const body = (
     <>
-      {leading}
-      <View style={styles.grow}>
+      <View style={split.words}>
         <Text tone={tone}>{title}</Text>
         {note ? <Text variant="note">{note}</Text> : null}
       </View>
       {typeof value === 'string' ? <Text variant="strong">{value}</Text> : value}
-      {chevron && <Icon shape={ChevronRight} tone="quiet" size={18} />}
     </>
   );
-  const rowStyle = [styles.row, action !== undefined && styles.grow, style];
+  // Most rows have nothing at their sides, and so need one view less.
+  const hasSides = Boolean(leading || chevron);
+  const content = hasSides ? (
+    <>
+      {leading}
+      <View style={[split.row, styles.grow]}>{body}</View>
+      {chevron && <Icon shape={ChevronRight} tone="quiet" size={18} />}
+    </>
+  ) : (
+    body
+  );
+  const rowStyle = [
+    styles.row,
+    hasSides ? styles.sides : split.row,
+    action !== undefined && styles.grow,
+    style,
+  ];
   const row = tap.onPress ? (
     <Tap {...tap} style={rowStyle}>
       {content}

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LIST_END } from './screen';
 import { makeStyles } from './theme';
@@ -14,6 +14,8 @@ interface Props<Item> {
   readonly footer?: ReactElement;
   /** For a list in a sheet, which is a card already. */
   readonly bare?: boolean;
+  /** For rows that cannot be pressed, so that a keyboard can still scroll them. */
+  readonly textOnly?: boolean;
   /** The list goes back to its top when this changes, as a search's text does. */
   readonly resetKey?: string;
   readonly onEndReached?: () => void;
@@ -41,10 +43,13 @@ export function LongList<Item>({
   header,
   footer,
   bare,
+  textOnly,
   resetKey,
   onEndReached,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
+  // The rows are drawn again when either changes.
+  const extraData = useMemo(() => [renderItem, styles], [renderItem, styles]);
   const list = useRef<LegendListRef>(null);
   useEffect(() => {
     if (resetKey !== undefined) void list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -53,7 +58,8 @@ export function LongList<Item>({
     <LegendList
       ref={list}
       data={items}
-      extraData={renderItem}
+      extraData={extraData}
+      tabIndex={textOnly ? 0 : undefined}
       keyExtractor={keyOf}
       estimatedItemSize={52}
       drawDistance={400}

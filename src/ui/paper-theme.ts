@@ -3,6 +3,7 @@ import { palettes, radius, type Colors } from './tokens';
 interface PaperTheme {
   readonly dark: boolean;
   readonly roundness: number;
+  readonly animation: { readonly scale: number };
   readonly fonts: { readonly bodyLarge: { fontFamily: string; letterSpacing: number } };
   readonly colors: Record<string, string>;
 }
@@ -11,6 +12,8 @@ function themeOf(colors: Colors, dark: boolean): PaperTheme {
   return {
     dark,
     roundness: radius.field,
+    // Paper animates only a label inside the field, and the kit's labels stand above it.
+    animation: { scale: 0 },
     fonts: { bodyLarge: { fontFamily: 'System', letterSpacing: 0 } },
     colors: {
       primary: colors.accent,

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from './theme';
+import { useIsShort } from './keyboard';
+import { makeStyles, TextLimit } from './theme';
 import { COLUMN, space } from './tokens';
 
 export interface ScreenProps {
+  readonly id?: string;
   readonly header?: ReactNode;
   /** Stays under the thumb, and above the keyboard. */
   readonly footer?: ReactNode;
   /** False for content that scrolls by itself, such as a long list. */
   readonly scroll?: boolean;
+  /** For content with no control in it, so that a keyboard can still scroll it. */
+  readonly textOnly?: boolean;
   /** The tab bar keeps clear of the home bar, so the screen above it need not. */
   readonly aboveTabBar?: boolean;
   /** Floats over the bottom of the content. */
@@ -32,15 +36,18 @@ const useStyles = makeStyles((colors) => ({
 
 /** A page: clear of the system's bars and the keyboard, and a centred column on a wide window. */
 export function Screen({
+  id,
   header,
   footer,
   scroll = true,
+  textOnly,
   aboveTabBar,
   overlay,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isShort = useIsShort();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -48,6 +55,7 @@ export function Screen({
       style={styles.ground}
     >
       <View
+        id={id}
         role="main"
         style={[
           styles.grow,
@@ -59,10 +67,13 @@ export function Screen({
           },
         ]}
       >
-        {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+        <TextLimit on={isShort}>
+          {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+        </TextLimit>
         <View style={styles.grow}>
           {scroll ? (
             <ScrollView
+              tabIndex={textOnly ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content, styles.scrolled]}
             >
@@ -73,7 +84,9 @@ export function Screen({
           )}
           {overlay}
         </View>
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        <TextLimit on={isShort}>
+          {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        </TextLimit>
       </View>
     </KeyboardAvoidingView>
   );

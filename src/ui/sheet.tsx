@@ -3,12 +3,14 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAndroidKeyboardHeight } from './android-keyboard';
+import { rescueFocus } from '@/platform/focus';
 import { ShownContext } from './auto-focus';
 import { IconButton } from './icon-button';
+import { useIsShort, useKeyboardHeight } from './keyboard';
 import { Column, Row } from './layout';
+import { isMotionReduced } from './reduced-motion';
 import { Text } from './text';
-import { makeStyles } from './theme';
+import { makeStyles, TextLimit } from './theme';
 import { COLUMN, radius, space } from './tokens';
 
 interface Props {
@@ -51,20 +53,26 @@ export function Sheet({ title, subtitle, onClose, footer, tall, children }: Prop
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useAndroidKeyboardHeight();
+  const keyboardHeight = useKeyboardHeight();
+  const isShort = useIsShort();
   const [shown, setShown] = useState(false);
   const [isCovered, setCovered] = useState(false);
   const coverSheetBelow = use(CoverContext);
   useEffect(() => {
     coverSheetBelow(true);
-    return () => coverSheetBelow(false);
+    return () => {
+      coverSheetBelow(false);
+      rescueFocus();
+    };
   }, [coverSheetBelow]);
+  const note = subtitle ? <Text variant="note">{subtitle}</Text> : null;
+  const noteScrolls = isShort && !tall;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      animationType={Platform.OS === 'web' || isMotionReduced() ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       aria-hidden={isCovered}
@@ -89,30 +97,43 @@ export function Sheet({ title, subtitle, onClose, footer, tall, children }: Prop
             styles.sheet,
             tall && styles.tall,
             {
-              marginTop: insets.top + space.xl,
-              paddingBottom: Math.max(insets.bottom, space.lg) + keyboardHeight,
+              marginTop: insets.top + (isShort ? space.sm : space.xl),
+              paddingBottom:
+                Math.max(insets.bottom, space.lg) + (Platform.OS === 'android' ? keyboardHeight : 0),
             },
           ]}
         >
-          <Row top style={styles.header}>
-            <Column grow gap="none" style={styles.title}>
-              <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="note">{subtitle}</Text> : null}
-            </Column>
-            <IconButton icon={X} tone="quiet" label={t('common.close')} onPress={onClose} />
-          </Row>
+          <TextLimit on={isShort}>
+            <Row top style={styles.header}>
+              <Column grow gap="none" style={styles.title}>
+                <Text
+                  variant={isShort ? 'heading' : 'title'}
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={isShort ? 2 : 3}
+                >
+                  {title}
+                </Text>
+                {!noteScrolls && note}
+              </Column>
+              <IconButton icon={X} tone="quiet" label={t('common.close')} onPress={onClose} />
+            </Row>
+          </TextLimit>
           <CoverContext value={setCovered}>
             <ShownContext value={shown}>
-              {tall ? (
-                <View style={[styles.content, styles.tall]}>{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              )}
-              {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+              <TextLimit on={false}>
+                {tall ? (
+                  <View style={[styles.content, styles.tall]}>{children}</View>
+                ) : (
+                  <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+                    {noteScrolls && note}
+                    {children}
+                  </ScrollView>
+                )}
+              </TextLimit>
+              <TextLimit on={isShort}>
+                {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+              </TextLimit>
             </ShownContext>
           </CoverContext>
         </View>

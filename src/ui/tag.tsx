@@ -16,6 +16,7 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderRadius: radius.pill,

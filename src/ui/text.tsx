@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { makeStyles } from './theme';
-import { type } from './tokens';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { useTheme } from './theme';
+import { palettes, type, type Colors } from './tokens';
 
-export type Tone = 'text' | 'quiet' | 'accent' | 'warning' | 'danger' | 'onAccent' | 'onBar' | 'barAccent';
+const TONES = ['text', 'quiet', 'accent', 'warning', 'danger', 'onAccent', 'onBar', 'barAccent'] as const;
 
-interface Props extends TextProps {
+export type Tone = (typeof TONES)[number];
+
+export interface KitTextProps extends TextProps {
   readonly variant?: keyof typeof type;
   /** Notes are quiet unless told otherwise. */
   readonly tone?: Tone;
@@ -14,45 +16,54 @@ interface Props extends TextProps {
   readonly center?: boolean;
 }
 
+/** Text that is large already grows less, as in the systems' own type scales. */
+export const LARGE_TEXT_MAX_SCALE = 1.5;
+
 const variants = StyleSheet.create(type);
 
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'] },
+  // The last three make a browser lay text out as a phone does, and break a word that is wider than its place.
+  base: { fontVariant: ['tabular-nums'], flexShrink: 0, minWidth: 0, maxWidth: '100%' },
   grow: { flex: 1 },
   center: { textAlign: 'center' },
 });
 
-const useTones = makeStyles((colors) => ({
-  text: { color: colors.text },
-  quiet: { color: colors.quiet },
-  accent: { color: colors.accent },
-  warning: { color: colors.warning },
-  danger: { color: colors.danger },
-  onAccent: { color: colors.onAccent },
-  onBar: { color: colors.onBar },
-  barAccent: { color: colors.barAccent },
-}));
+const tonesOf = (colors: Colors): Readonly<Record<string, TextStyle>> =>
+  StyleSheet.create(Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])));
+
+const tones = { light: tonesOf(palettes.light), dark: tonesOf(palettes.dark) };
+
+/** Does what a phone's font scale does. */
+function zoomed(style: TextProps['style'], zoom: number): TextProps['style'] {
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style) ?? {};
+  return [style, { fontSize: fontSize * zoom, lineHeight: lineHeight * zoom }];
+}
 
 export function Text({
   variant = 'body',
   tone = variant === 'note' ? 'quiet' : 'text',
+  maxFontSizeMultiplier = variant === 'hero' || variant === 'title' ? LARGE_TEXT_MAX_SCALE : undefined,
   grow,
   center,
   style,
   ...rest
-}: Props): ReactNode {
-  const tones = useTones();
+}: KitTextProps): ReactNode {
+  const { scheme, textZoom, maxFontScale } = useTheme();
+  const maxScale = Math.min(maxFontSizeMultiplier ?? Infinity, maxFontScale ?? Infinity);
+  const zoom = rest.allowFontScaling === false ? 1 : Math.min(textZoom, maxScale);
+  const all = [
+    styles.base,
+    variants[variant],
+    tones[scheme][tone],
+    grow && styles.grow,
+    center && styles.center,
+    style,
+  ];
   return (
     <NativeText
       {...rest}
-      style={[
-        styles.base,
-        variants[variant],
-        tones[tone],
-        grow && styles.grow,
-        center && styles.center,
-        style,
-      ]}
+      maxFontSizeMultiplier={maxScale === Infinity ? undefined : maxScale}
+      style={zoom === 1 ? all : zoomed(all, zoom)}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { rescueFocus } from '@/platform/focus';
+import { afterReadingTime } from '@/platform/reading-time';
 import { Tap } from './tap';
-import { Text } from './text';
+import { LARGE_TEXT_MAX_SCALE, Text } from './text';
 import { makeStyles } from './theme';
 import { COLUMN, radius, space } from './tokens';
 
@@ -22,8 +24,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     if (toast === null) return undefined;
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(null), TOAST_MS);
-    return () => clearTimeout(timer);
+    return afterReadingTime(TOAST_MS, () => setToast(null));
   }, [toast]);
   return (
     <ShowContext value={setToast}>
@@ -76,7 +77,7 @@ export function ToastOutlet(): ReactNode {
     <View role="status" aria-live="polite" style={styles.outlet}>
       {toast && (
         <View style={styles.toast}>
-          <Text variant="label" tone="onBar" style={styles.text}>
+          <Text variant="label" tone="onBar" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.text}>
             {toast.text}
           </Text>
           {action && (
@@ -85,9 +86,10 @@ export function ToastOutlet(): ReactNode {
               onPress={() => {
                 show(null);
                 action.onPress();
+                rescueFocus();
               }}
             >
-              <Text variant="label" tone="barAccent">
+              <Text variant="label" tone="barAccent" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
                 {action.label}
               </Text>
             </Tap>

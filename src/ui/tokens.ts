@@ -68,6 +68,14 @@ export const TOUCH = 44;
 /** The width of the centred column on a wide window. */
 export const COLUMN = 600;
 
+/** The width inside a card or a sheet, known before anything is measured. */
+export function cardWidth(windowWidth: number): number {
+  return Math.min(windowWidth, COLUMN) - 2 * (space.md + space.lg);
+}
+
+/** Text cannot be measured before it is drawn. Digits and most letters are narrower than this share of their size. */
+export const CHARACTER_WIDTH = 0.64;
+
 export const type = {
   hero: { fontSize: 38, lineHeight: 44, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },

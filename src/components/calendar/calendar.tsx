@@ -77,7 +77,7 @@ export function Calendar({ start, selected, range, onPress }: Props): ReactNode 
       <Row gap="none">
         {step(-12, ChevronsLeft, t('diary.previousYear'))}
         {step(-1, ChevronLeft, t('diary.previousMonth'))}
-        <Text variant="strong" center grow aria-live="polite">
+        <Text variant="strong" center grow aria-live="polite" maxFontSizeMultiplier={1.2}>
           {format.day(month, 'month')}
         </Text>
         {step(1, ChevronRight, t('diary.nextMonth'))}

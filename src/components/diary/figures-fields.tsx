@@ -9,7 +9,7 @@ import {
   type Figures,
 } from '@/domain/diary/figures-draft';
 import { Field, type FieldProps } from '@/ui/field';
-import { Row } from '@/ui/layout';
+import { FieldRow } from '@/ui/field-row';
 import { useFormat } from '../format/use-format';
 
 export interface FiguresDraft {
@@ -61,14 +61,13 @@ export function FiguresFields({ draft, autoFocus, onSubmit }: Props): ReactNode 
   const { t } = useTranslation();
   const format = useFormat();
   const figure = {
-    grow: true,
     keypad: 'decimal',
     selectTextOnFocus: true,
     onSubmitEditing: onSubmit,
   } as const;
   return (
     <>
-      <Row top>
+      <FieldRow widths={[110, 110]}>
         <Field
           {...figure}
           {...draft.field('cost')}
@@ -84,9 +83,9 @@ export function FiguresFields({ draft, autoFocus, onSubmit }: Props): ReactNode 
           label={format.nutrientLabel('kcal')}
           suffix={format.energyUnit}
         />
-      </Row>
+      </FieldRow>
       <Field {...draft.field('name')} label={t('common.name')} onSubmitEditing={onSubmit} />
-      <Row top>
+      <FieldRow widths={[80, 80, 80]}>
         {MACROS.map((macro) => (
           <Field
             key={macro}
@@ -96,7 +95,7 @@ export function FiguresFields({ draft, autoFocus, onSubmit }: Props): ReactNode 
             suffix={format.measure('g')}
           />
         ))}
-      </Row>
+      </FieldRow>
     </>
   );
 }

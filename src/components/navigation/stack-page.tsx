@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { Page } from './page';
 import { useGo } from './use-go';
 
-interface Props extends Pick<ScreenProps, 'footer' | 'scroll' | 'children'> {
+interface Props extends Pick<ScreenProps, 'footer' | 'scroll' | 'textOnly' | 'children'> {
   readonly title: string;
   /** Buttons at the end of the title's line. */
   readonly actions?: ReactNode;

@@ -38,7 +38,7 @@ export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const version = Constants.expoConfig?.version;
   return (
-    <StackPage title={t('foodData.title')}>
+    <StackPage textOnly title={t('foodData.title')}>
       <Card title={t('foodData.appName')}>
         {version && <Text variant="note">{t('foodData.version', { version })}</Text>}
         <Text>{t('foodData.intro')}</Text>

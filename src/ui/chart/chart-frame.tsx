@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../text';
-import { useColors } from '../theme';
-import { COLUMN, space, type } from '../tokens';
+import { useColors, useTheme } from '../theme';
+import { cardWidth, CHARACTER_WIDTH, space, type } from '../tokens';
 import { placeLabels, type AxisLabel } from './axis-labels';
 
 /** The area inside the axes, in points from the chart's top left corner. */
@@ -38,8 +38,6 @@ export interface ChartFrameProps {
 
 /** Larger labels would leave no room for the data, and `label` says the same at any size. */
 const MAX_FONT_SCALE = 1.3;
-/** Text cannot be measured before it is drawn. Digits and most letters are narrower than this share of their size. */
-const CHARACTER_WIDTH = 0.64;
 
 const styles = StyleSheet.create({
   label: { position: 'absolute' },
@@ -61,8 +59,8 @@ export function ChartFrame({
   const colors = useColors();
   const screen = useWindowDimensions();
   // The width inside a card, so that the first frame is drawn before anything is measured.
-  const [width, setWidth] = useState(Math.min(screen.width, COLUMN) - 2 * (space.md + space.lg));
-  const fontScale = Math.min(screen.fontScale, MAX_FONT_SCALE);
+  const [width, setWidth] = useState(cardWidth(screen.width));
+  const fontScale = Math.min(useTheme().fontScale, MAX_FONT_SCALE);
   const lineHeight = type.note.lineHeight * fontScale;
   const widthOf = (text: string): number =>
     (text.length + 0.5) * type.note.fontSize * fontScale * CHARACTER_WIDTH;
