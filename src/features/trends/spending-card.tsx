@@ -19,6 +19,10 @@ export function SpendingCard({ trend }: { trend: Trend }): ReactNode {
   const format = useFormat();
   const [split, setSplit] = useState<Split>('food');
   const shares = useRead(loadShares, split, trend.range) ?? [];
+  const total = Math.max(
+    1,
+    shares.reduce((sum, { costMinor }) => sum + costMinor, 0),
+  );
   const largest = Math.max(1, ...shares.map(({ costMinor }) => costMinor));
   const titleOf = (share: Share): string => {
     if ('meal' in share) return t(`common.meals.${share.meal}`);
@@ -47,7 +51,7 @@ export function SpendingCard({ trend }: { trend: Trend }): ReactNode {
               <ShareRow
                 title={titleOf(share)}
                 note={dotted(
-                  format.percent(share.costMinor / trend.total),
+                  format.percent(share.costMinor / total),
                   t('common.entries', { count: share.entries }),
                   share.unpriced > 0 && t('trends.withoutPrice', { count: share.unpriced }),
                 )}
