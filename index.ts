@@ -1,7 +1,1 @@
-// Imported for what they do on loading: SQLite starts, and Android learns how to draw widgets with the app closed.
-import '@/platform/device';
-import '@/platform/widgets';
-import { registerRootComponent } from 'expo';
-import { App } from '@/shell/app';
-
-registerRootComponent(App);
+import '@/shell/launch';

@@ -11,7 +11,7 @@ if (process.argv.includes('export:embed')) {
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so start-up pays for the Day screen alone.
-// One that must run for its effect is imported bare, in index.ts.
+// One that must run for its effect is imported bare, in src/shell/launch.ts.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -1,13 +1,13 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, View, type PanResponderGestureState } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { Icon } from './icon';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
 const SLOP = 12;
-const FAR_ENOUGH = 90;
-const FLICK_SPEED = 0.6;
+const FAR_ENOUGH = 72;
+const CLICK_AFTER_SWIPE_MS = 100;
 
 interface Props {
   readonly onSwiped: () => void;
@@ -22,11 +22,11 @@ const useStyles = makeStyles((colors) => ({
     inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: space.lg,
     borderRadius: radius.field,
     backgroundColor: colors.dangerSoft,
   },
+  fromTheEnd: { justifyContent: 'flex-end' },
   clip: { overflow: 'hidden' },
   // A browser would otherwise take a sideways drag for itself.
   front: {
@@ -36,47 +36,49 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-const isSideways = (_: unknown, { dx, dy }: PanResponderGestureState): boolean =>
-  Math.abs(dx) > SLOP && Math.abs(dx) > 2 * Math.abs(dy);
-
 /** A row of a card that is deleted by swiping it to either side. */
 export function SwipeAway({ onSwiped, onPress, children }: Props): ReactNode {
   const styles = useStyles();
-  const [offset] = useState(() => new Animated.Value(0));
-  const [isSwiping, setSwiping] = useState(false);
-  const [{ panHandlers }] = useState(() => {
-    const settle = (): void => {
-      Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: false }).start(() =>
-        setSwiping(false),
-      );
-    };
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: isSideways,
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderGrant: () => setSwiping(true),
-      onPanResponderMove: (_, { dx }) => offset.setValue(dx),
-      onPanResponderTerminate: settle,
-      onPanResponderRelease(_, { dx, vx }) {
-        const isFlick = Math.abs(dx) > FAR_ENOUGH / 2 && vx * Math.sign(dx) > FLICK_SPEED;
-        if (Math.abs(dx) > FAR_ENOUGH || isFlick) onSwiped();
-        settle();
-      },
-    });
-  });
+  const start = useRef({ x: 0, y: 0 });
+  const [wasJustSwiped, setJustSwiped] = useState(false);
+  const [offset, setOffset] = useState(0);
+  const distanceOf = ({ nativeEvent }: GestureResponderEvent): number => nativeEvent.pageX - start.current.x;
+
+  function isSideways(event: GestureResponderEvent): boolean {
+    const across = Math.abs(distanceOf(event));
+    return across > SLOP && across > 2 * Math.abs(event.nativeEvent.pageY - start.current.y);
+  }
+
+  function release(): void {
+    setJustSwiped(true);
+    setTimeout(() => setJustSwiped(false), CLICK_AFTER_SWIPE_MS);
+    setOffset(0);
+    if (Math.abs(offset) > FAR_ENOUGH) onSwiped();
+  }
+
   return (
-    <View style={isSwiping && styles.clip}>
-      {isSwiping && (
-        <View style={styles.behind}>
-          <Icon shape={Trash} tone="danger" />
-          <Icon shape={Trash} tone="danger" />
+    <View style={offset !== 0 && styles.clip}>
+      {offset !== 0 && (
+        <View style={[styles.behind, offset < 0 && styles.fromTheEnd]}>
+          <Icon shape={Trash} tone={Math.abs(offset) > FAR_ENOUGH ? 'danger' : 'quiet'} />
         </View>
       )}
-      <Animated.View
-        {...panHandlers}
-        style={[styles.front, isSwiping && { transform: [{ translateX: offset }] }]}
+      <View
+        style={[styles.front, offset !== 0 && { transform: [{ translateX: offset }] }]}
+        onStartShouldSetResponderCapture={({ nativeEvent }) => {
+          start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+          return false;
+        }}
+        onMoveShouldSetResponderCapture={isSideways}
+        // On Android, true keeps the list from scrolling meanwhile.
+        onResponderGrant={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderMove={(event) => setOffset(distanceOf(event))}
+        onResponderRelease={release}
+        onResponderTerminate={() => setOffset(0)}
       >
-        {children(() => isSwiping || onPress())}
-      </Animated.View>
+        {children(() => offset !== 0 || wasJustSwiped || onPress())}
+      </View>
     </View>
   );
 }

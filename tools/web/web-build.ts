@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { basename, join, relative, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { ensureReference } from '../data/prepare';
 import { DIST, filesUnder, ROOT, runExpo } from './project';
@@ -32,10 +32,14 @@ function inputsFingerprint(): string {
   return hash.digest('hex');
 }
 
-function addSecurityPolicy(): void {
+function completePage(): void {
   const page = join(DIST, 'index.html');
   const policy = `<meta http-equiv="Content-Security-Policy" content="${SECURITY_POLICY}" />`;
-  writeFileSync(page, readFileSync(page, 'utf8').replace(/<!-- The build puts.*?-->/, policy));
+  // Without this, the app's script would be asked for only after the small one that starts SQLite has run.
+  const app = filesUnder(DIST).find((file) => /^register-\w+\.js$/.test(basename(file)));
+  if (app === undefined) throw new Error('The build has no script of its own for the app.');
+  const preload = `<link rel="preload" as="script" href="/${relative(DIST, app).replaceAll(sep, '/')}" />`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(/<!-- The build puts.*?-->/, policy + preload));
 }
 
 function writeCompressedCopies(): void {
@@ -49,7 +53,7 @@ export async function buildWeb({ onlyIfStale }: { onlyIfStale: boolean }): Promi
   const fingerprint = inputsFingerprint();
   if (onlyIfStale && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) return;
   runExpo('export', '--platform', 'web', '--output-dir', DIST);
-  addSecurityPolicy();
+  completePage();
   writeServiceWorker(DIST);
   writeCompressedCopies();
   writeFileSync(STAMP, fingerprint);

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Helping } from '@/domain/diary/entry';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import { useFormat } from '../format/use-format';
+import { usePreferences } from '../format/use-format';
 
 const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });
 
@@ -14,8 +13,7 @@ export function CostLabel({
 }: {
   helping: Pick<Helping, 'costMinor' | 'food'>;
 }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = usePreferences();
   if (costMinor === null) return <Tag label={t('common.noPrice')} />;
   const cost = <Text variant="strong">{format.money(costMinor)}</Text>;
   if (!food?.priceIsPartial) return cost;

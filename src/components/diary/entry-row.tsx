@@ -1,13 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Entry } from '@/domain/diary/entry';
 import { deleteEntries, markEaten } from '@/store/diary/entry-commands';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { SwipeAway } from '@/ui/swipe-away';
 import { dotted } from '../format/formatter';
-import { useFormat } from '../format/use-format';
+import { usePreferences } from '../format/use-format';
 import { useToday } from '../store/use-today';
 import { CostLabel } from './cost-label';
 import { amountAndEnergy, nameOf } from './helping-text';
@@ -18,16 +17,15 @@ interface Props {
   readonly onOpen: (entry: Entry) => void;
 }
 
-/** Tap to edit, swipe to delete. A planned entry whose day has come waits for its tick. Key it by the entry's id. */
+/** Tap to edit, swipe to delete. A planned entry whose day has come waits for its tick. */
 export const EntryRow = memo(function EntryRow({ entry, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = usePreferences();
   const act = useEntryAct();
   const isWaiting = useToday() >= entry.day && entry.planned;
   const name = nameOf(entry, t);
   const remove = (): void =>
-    act('delete', t('diary.deleted', { name }), (tx) => deleteEntries(tx, [entry.id]));
-  const eat = (): void => act('eat', t('diary.markedEaten', { count: 1 }), (tx) => markEaten(tx, [entry.id]));
+    act(`delete ${entry.id}`, t('diary.deleted', { name }), (tx) => deleteEntries(tx, [entry.id]));
+  const eat = (): void => act(`eat ${entry.id}`, t('diary.markedEaten', { count: 1 }), (tx) => markEaten(tx, [entry.id]));
   return (
     <SwipeAway onSwiped={remove} onPress={() => onOpen(entry)}>
       {(onPress) => (

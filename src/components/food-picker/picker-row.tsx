@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { helpingOf } from '@/domain/diary/entry';
 import { totalsOf } from '@/domain/diary/totals';
@@ -11,7 +10,7 @@ import { space } from '@/ui/tokens';
 import { CostLabel } from '../diary/cost-label';
 import { amountAndEnergy, briefCost, leftText, totalsNote } from '../diary/helping-text';
 import { dotted } from '../format/formatter';
-import { useFormat } from '../format/use-format';
+import { usePreferences } from '../format/use-format';
 import { Thumbnail } from '../photos/thumbnail';
 import type { PickerRow } from './picker-rows';
 
@@ -27,8 +26,7 @@ interface Props {
 const styles = StyleSheet.create({ heading: { paddingTop: space.sm } });
 
 export function PickerRowView({ row, hideFigures, quickLabel, onOpen, onQuickPick }: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = usePreferences();
   const name = row.kind === 'meal' ? row.meal.name : row.choice.food.name;
 
   function details(): { note: string; value?: ReactNode; leading?: ReactNode } {

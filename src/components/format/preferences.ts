@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { measureSystemOf, type MeasureSystem } from '@/domain/amounts/measures';
 import { i18n, languageFor, switchLanguage } from '@/locales/i18n';
 import type { Language } from '@/locales/languages';
@@ -9,6 +10,8 @@ import { createFormatter, type Formatter } from './formatter';
 export interface Preferences {
   readonly settings: Settings;
   readonly format: Formatter;
+  /** For parts that are drawn by the dozen, where `useTranslation` would cost more than the drawing. */
+  readonly t: TFunction;
   readonly language: Language;
   /** The device's BCP 47 tag. */
   readonly locale: string;
@@ -25,14 +28,15 @@ export async function applyPreferences(settings: Settings): Promise<Preferences>
   declareLanguage(language);
   const dateLocale = settings.language === null ? tag : [language, region].filter(Boolean).join('-');
   const { currency, energyUnit } = settings;
+  const t = i18n.getFixedT(language);
   const format = createFormatter({
     locale: tag,
     dateLocale,
     currency,
     energyUnit,
-    t: i18n.getFixedT(language),
+    t,
   });
   // A count in a sentence is written like every other number: by the device's locale, whatever the language.
   i18n.services.formatter?.add('number', (value: number) => format.number(value, 3));
-  return { settings, format, language, locale: tag, measureSystem: measureSystemOf(region), firstWeekday };
+  return { settings, format, t, language, locale: tag, measureSystem: measureSystemOf(region), firstWeekday };
 }

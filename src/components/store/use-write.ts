@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tx } from '@/store/db/store';
 import { useToast } from '@/ui/toast';
+import { usePreferences } from '../format/use-format';
 import { useServices } from './services';
 
 type Command<Result> = (tx: Tx) => Promise<Result>;
@@ -24,7 +24,7 @@ export interface Saving {
 
 /** For a form that closes once it is saved. A double tap saves once. */
 export function useSave(): Saving {
-  const { t } = useTranslation();
+  const { t } = usePreferences();
   const { store } = useServices();
   const [error, setError] = useState<string | null>(null);
   const busyUntil = useRef(0);
@@ -50,7 +50,7 @@ export function useSave(): Saving {
 
 /** Says what was done, with an Undo button for five seconds. */
 export function useUndoToast(): (text: string, undo: Command<unknown>) => void {
-  const { t } = useTranslation();
+  const { t } = usePreferences();
   const { store } = useServices();
   const toast = useToast();
   return useCallback(
@@ -73,7 +73,7 @@ export interface ActOptions<Result> {
 
 /** For a one-tap action with no form. A failure is shown in a toast. */
 export function useAct(): <Result>(command: Command<Result>, options?: ActOptions<Result>) => void {
-  const { t } = useTranslation();
+  const { t } = usePreferences();
   const { store } = useServices();
   const toast = useToast();
   const last = useRef({ key: '', at: 0 });

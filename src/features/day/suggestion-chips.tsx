@@ -1,11 +1,10 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { briefCost, leftText } from '@/components/diary/helping-text';
 import { useEntryAct } from '@/components/diary/use-entry-change';
 import { dotted } from '@/components/format/formatter';
-import { useFormat } from '@/components/format/use-format';
+import { usePreferences } from '@/components/format/use-format';
 import { useToday } from '@/components/store/use-today';
 import { addDays } from '@/domain/days/day';
 import type { Slot } from '@/domain/diary/meal';
@@ -25,8 +24,7 @@ const ICONS = { repeat: Repeat, leftover: CookingPot, usual: undefined };
 
 /** One tap logs a chip. */
 export function SuggestionChips({ slot, suggestions, oneLine }: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = usePreferences();
   const today = useToday();
   const act = useEntryAct();
 

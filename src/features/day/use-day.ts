@@ -9,6 +9,7 @@ import type { Db } from '@/store/db/store';
 import { loadDayEntries, loadFirstEntryDay } from '@/store/diary/entry-queries';
 import { loadHabits } from '@/store/diary/habits';
 import { loadStreak } from '@/store/diary/streaks';
+import { loadSettings } from '@/store/settings/settings';
 import { loadTargets } from '@/store/settings/targets';
 
 export interface DayView {
@@ -26,16 +27,16 @@ async function loadDay(db: Db, day: DayKey): Promise<Pick<DayView, 'day' | 'entr
   return { day, entries: await loadDayEntries(db, day) };
 }
 
-/** Starts today's reads while the settings load and the navigation mounts. */
+/** Starts the reads of the first screen together, before the navigation mounts. */
 export function ReadTodayAhead(): null {
   const today = useToday();
   const readAhead = useReadAhead();
   useEffect(() => {
+    readAhead(loadSettings);
     readAhead(loadDay, today);
     readAhead(loadTargets);
     readAhead(loadStreak, today);
     readAhead(loadFirstEntryDay);
-    readAhead(loadHabits, today, today);
   }, [today, readAhead]);
   return null;
 }
