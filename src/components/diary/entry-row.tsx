@@ -25,7 +25,8 @@ export const EntryRow = memo(function EntryRow({ entry, onOpen }: Props): ReactN
   const name = nameOf(entry, t);
   const remove = (): void =>
     act(`delete ${entry.id}`, t('diary.deleted', { name }), (tx) => deleteEntries(tx, [entry.id]));
-  const eat = (): void => act(`eat ${entry.id}`, t('diary.markedEaten', { count: 1 }), (tx) => markEaten(tx, [entry.id]));
+  const eat = (): void =>
+    act(`eat ${entry.id}`, t('diary.markedEaten', { count: 1 }), (tx) => markEaten(tx, [entry.id]));
   return (
     <SwipeAway onSwiped={remove} onPress={() => onOpen(entry)}>
       {(onPress) => (

@@ -61,7 +61,9 @@ export function useBuiltInSearch(text: string): BuiltInMatches {
     [language, system],
   );
   const [generic, genericLoading] = useLatestRows(searchAllGeneric, text.trim());
-  const [branded, brandedLoading] = useLatestRows(searchAllBranded, text.trim());
+  const [products, brandedLoading] = useLatestRows(searchAllBranded, text.trim());
+  // Shown any sooner, products would be pushed from under the finger by the generic foods above them.
+  const branded = genericLoading && generic.length === 0 ? NO_ROWS : products;
   const loading = genericLoading || brandedLoading;
   return useMemo(
     () => ({ generic, branded, loading, genericLoading }),

@@ -92,7 +92,8 @@ export const MealCard = memo(function MealCard({
         <IconButton tonal icon={Plus} label={t(`diary.addTo.${meal}`)} onPress={() => onAdd(meal)} />
       </Row>
       {/* Keyed by place, so that a step to another day rewrites the rows instead of building them anew. */}
-{entries.map((entry, place) => ( <EntryRow key={place} entry={entry} onOpen={onEntry} />
+      {entries.map((entry, place) => (
+        <EntryRow key={place} entry={entry} onOpen={onEntry} />
       ))}
       {waiting > 1 && (
         <Row>
