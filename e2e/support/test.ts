@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 export { expect };
 
 /** Collects the console errors, uncaught errors and outside requests of every page and worker in a context. */
-export function watchForFaults(context, address) {
+function watchForFaults(context, address) {
   const faults = [];
   context.on('console', (message) => {
     if (message.type() === 'error')

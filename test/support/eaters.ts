@@ -8,7 +8,7 @@ export const TODAY = '2027-01-06';
 export const NEXT_WEEK = { from: '2027-01-10', to: '2027-01-16' };
 
 /** Mulberry32, so that a seed always gives the same diary. */
-export function randomFrom(seed) {
+function randomFrom(seed) {
   return () => {
     seed = (seed + 0x6d2b79f5) | 0;
     let mixed = Math.imul(seed ^ (seed >>> 15), 1 | seed);

@@ -11,6 +11,7 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useGo } from '../navigation/use-go';
+import { PriceOffer } from './price-offer';
 import { useUndoImport } from './use-undo-import';
 
 const SETTLE_MS = 400;
@@ -58,6 +59,7 @@ export function ImportResult({
           {unreadRows > 0 && <Text tone="quiet">{t('csv.result.skipped', { count: unreadRows })}</Text>}
         </Column>
       </Row>
+      {record && <PriceOffer record={record} />}
       <Notice tone="danger" text={error} />
       <Row style={!isSettled && styles.untouchable}>
         <Button

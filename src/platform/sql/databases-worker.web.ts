@@ -29,6 +29,10 @@ async function connect(name: string): Promise<Sql> {
   const { OpfsSAHPoolDb } = await pool();
   const sql = wasmSql(await sqlite, new OpfsSAHPoolDb(await pathOf(name)));
   connections.set(name, sql);
+  // Each touch of a file is slow here, above all in a private window. The tab has the files to itself, so
+  // SQLite need not look for changes before each statement, and may keep up to 64 MB of pages.
+  await sql.execute('PRAGMA main.locking_mode = EXCLUSIVE');
+  await sql.execute('PRAGMA main.cache_size = -65536');
   return sql;
 }
 
