@@ -29,6 +29,15 @@
       #root {
         display: flex;
       }
+      /* Drawn on the edge, where a scrolling list cannot cut it off. */
+      :focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -1px;
+      }
+      /* A title takes the focus only to show a screen reader where a screen starts. */
+      [tabindex='-1']:focus {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #101412;

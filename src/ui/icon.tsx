@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tone } from './text';
 import { useColors } from './theme';
 
@@ -13,7 +14,10 @@ interface Props {
   readonly filled?: boolean;
 }
 
+// A browser would let long text beside it squeeze it.
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
+
 export const Icon = memo(function Icon({ shape: Shape, tone = 'text', size = 20, filled }: Props): ReactNode {
   const color = useColors()[tone];
-  return <Shape aria-hidden size={size} color={color} fill={filled ? color : 'none'} />;
+  return <Shape aria-hidden size={size} color={color} fill={filled ? color : 'none'} style={styles.icon} />;
 });

@@ -23,6 +23,7 @@ interface Props extends Omit<TapProps, 'children'> {
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: 6 },
   sides: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  withAction: { justifyContent: 'flex-end' },
   grow: { flex: 1 },
 });
 
@@ -61,7 +62,7 @@ export function ListRow({
   const rowStyle = [
     styles.row,
     hasSides ? styles.sides : split.row,
-    action !== undefined && styles.grow,
+    action !== undefined && split.words,
     style,
   ];
   const row = tap.onPress ? (
@@ -76,7 +77,7 @@ export function ListRow({
   return action === undefined ? (
     row
   ) : (
-    <Row>
+    <Row wrap style={styles.withAction}>
       {row}
       {action}
     </Row>

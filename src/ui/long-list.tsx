@@ -48,8 +48,8 @@ export function LongList<Item>({
   onEndReached,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
-  // The rows are drawn again when either changes.
-  const extraData = useMemo(() => [renderItem, styles], [renderItem, styles]);
+  // The rows are drawn again when any of these changes.
+  const extraData = useMemo(() => [renderItem, styles, items.length], [renderItem, styles, items.length]);
   const list = useRef<LegendListRef>(null);
   useEffect(() => {
     if (resetKey !== undefined) void list.current?.scrollToOffset({ offset: 0, animated: false });

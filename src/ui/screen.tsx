@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsShort } from './keyboard';
+import { useIsShort } from './room';
 import { makeStyles, TextLimit } from './theme';
 import { COLUMN, space } from './tokens';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, daysOf, isWithin, monthOf, weekOf, type DayKey } from '@/domain/days/day';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { TOUCH } from '@/ui/tokens';
 import { usePreferences } from '../format/use-format';
 
 interface Props {
@@ -12,8 +13,8 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  // Reaches into its card's padding, so that seven cells of 44 points fit a 320-point phone.
-  grid: { marginHorizontal: -10 },
+  // On a 320-point phone it reaches into the padding around it, so that seven cells of 44 points fit.
+  grid: { width: '100%', minWidth: 7 * TOUCH, alignSelf: 'center' },
   cell: { flex: 1 },
 });
 

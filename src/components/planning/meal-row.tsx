@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Helping } from '@/domain/diary/entry';
 import { totalsOf } from '@/domain/diary/totals';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
+import { SplitRow } from '@/ui/split-row';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -29,7 +30,7 @@ interface Props {
 
 const useStyles = makeStyles((colors) => ({
   row: { borderTopWidth: 1, borderTopColor: colors.well },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  body: { flex: 1, paddingVertical: space.sm },
   name: { flexShrink: 1 },
 }));
 
@@ -58,20 +59,18 @@ export function MealRow({
   ) : (
     <Text tone={tone}>{helpings.map((helping) => nameOf(helping, t)).join(', ') || emptyText}</Text>
   );
+  const cost = helpings.length > 0 && (
+    <Text variant="strong" tone={tone}>
+      {briefCost(totalsOf(helpings), format, t)}
+    </Text>
+  );
   const content = (
-    <>
-      <Column grow gap="none">
-        <Text variant="label" tone="quiet">
-          {label}
-        </Text>
-        {foods}
-      </Column>
-      {helpings.length > 0 && (
-        <Text variant="strong" tone={tone}>
-          {briefCost(totalsOf(helpings), format, t)}
-        </Text>
-      )}
-    </>
+    <SplitRow end={cost}>
+      <Text variant="label" tone="quiet">
+        {label}
+      </Text>
+      {foods}
+    </SplitRow>
   );
   return (
     <Row gap="xs" style={styles.row}>

@@ -24,6 +24,7 @@ import { loadSavedMeals, type SavedMeal } from '@/store/diary/saved-meals';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { lazyPart } from '@/ui/lazy-part';
+import { useIsNarrow } from '@/ui/room';
 import { AddEntryHeader, WAYS, type Way } from './add-entry-header';
 import { SavedMealSheet } from './saved-meal-sheet';
 
@@ -38,6 +39,7 @@ type OpenSheet =
 
 export function AddEntryScreen({ route: { params = {} } }: ScreenProps<'AddEntry'>): ReactNode {
   const { t } = useTranslation();
+  const hasRoomForIcons = !useIsNarrow();
   const format = useFormat();
   const go = useGo();
   const act = useEntryAct();
@@ -79,18 +81,18 @@ export function AddEntryScreen({ route: { params = {} } }: ScreenProps<'AddEntry
       header={<AddEntryHeader slot={slot} way={way} onMeal={setMeal} onWay={changeWay} onDone={go.back} />}
       footer={
         way !== 'scan' && (
-          <Row wrap>
+          <Row>
             <Button
               grow
               kind="tonal"
-              icon={Plus}
+              icon={hasRoomForIcons ? Plus : undefined}
               label={t('diary.addEntry.newProduct')}
               onPress={() => createProduct()}
             />
             <Button
               grow
               kind="tonal"
-              icon={Zap}
+              icon={hasRoomForIcons ? Zap : undefined}
               label={t('diary.quickAdd')}
               onPress={() => setSheet({ kind: 'quickAdd' })}
             />

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/format/use-format';
 import type { Summary } from '@/store/backup/summary';
 import { Column, Row } from '@/ui/layout';
+import { useTableStyles } from '@/ui/table-styles';
 import { Text } from '@/ui/text';
 
 const LINES = ['entries', 'products', 'recipes', 'trips', 'firstDay', 'lastDay', 'currencyCode'] as const;
-
-const styles = StyleSheet.create({ figure: { textAlign: 'right' } });
 
 /** The diary as it is beside the diary as it would be. What changes is set in bold. */
 export function Comparison({ before, after }: { before: Summary; after: Summary }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const table = useTableStyles();
 
   function textOf(summary: Summary, line: (typeof LINES)[number]): string {
     if (line === 'currencyCode') return summary[line] ?? t('storage.preview.none');
@@ -29,12 +28,11 @@ export function Comparison({ before, after }: { before: Summary; after: Summary 
 
   return (
     <Column>
-      <Row aria-hidden>
-        <Column grow />
-        <Text variant="label" tone="quiet" grow style={styles.figure}>
+      <Row wrap aria-hidden style={table.line}>
+        <Text variant="label" tone="quiet" style={table.figure}>
           {t('storage.preview.before')}
         </Text>
-        <Text variant="label" grow style={styles.figure}>
+        <Text variant="label" style={table.figure}>
           {t('storage.preview.after')}
         </Text>
       </Row>
@@ -45,12 +43,20 @@ export function Comparison({ before, after }: { before: Summary; after: Summary 
           after: textOf(after, line),
         };
         return (
-          <Row key={line} top accessible role="group" aria-label={t('storage.preview.spoken', texts)}>
-            <Text grow>{texts.name}</Text>
-            <Text tone="quiet" grow style={styles.figure}>
+          <Row
+            key={line}
+            wrap
+            top
+            style={table.line}
+            accessible
+            role="group"
+            aria-label={t('storage.preview.spoken', texts)}
+          >
+            <Text style={table.name}>{texts.name}</Text>
+            <Text tone="quiet" style={table.figure}>
               {texts.before}
             </Text>
-            <Text variant={texts.before === texts.after ? 'body' : 'strong'} grow style={styles.figure}>
+            <Text variant={texts.before === texts.after ? 'body' : 'strong'} style={table.figure}>
               {texts.after}
             </Text>
           </Row>

@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STATUS_FILLS, STATUS_TONES } from '@/components/diary/colors';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
@@ -18,6 +18,7 @@ import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { NutrientTotals } from './nutrient-totals';
 
 interface Props {
@@ -31,7 +32,8 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  end: { alignItems: 'flex-end', marginLeft: 'auto' },
+  end: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  label: { flexGrow: 1 },
   link: { marginRight: -12 },
 });
 
@@ -50,16 +52,6 @@ function BudgetLeft({ spent, budget }: { spent: Minor; budget: Minor }): ReactNo
   );
 }
 
-/** iOS has no live regions, so there a change is spoken outright. */
-function useSpokenChange(text: string): void {
-  const last = useRef(text);
-  useEffect(() => {
-    if (Platform.OS === 'ios' && text !== last.current)
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-    last.current = text;
-  }, [text]);
-}
-
 export function DaySummary({ day, today, entries, targets, streak, onSetBudget }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -67,9 +59,11 @@ export function DaySummary({ day, today, entries, targets, streak, onSetBudget }
   const budget = budgetOn(targets, day);
   const label = t(day > today ? 'diary.plannedSpend' : day === today ? 'diary.spentToday' : 'diary.spent');
   const spend = format.money(totals.costMinor);
-  useSpokenChange(
-    t('diary.totalsSpoken', { label, amount: spend, energy: format.energy(totals.nutrients.kcal) }),
-  );
+  const spoken = t('diary.totalsSpoken', {
+    label,
+    amount: spend,
+    energy: format.energy(totals.nutrients.kcal),
+  });
   const incomplete = entries.filter(lacksNutrient).length;
   const lacks = dotted(
     totals.unpriced > 0 && t('common.unpriced', { count: totals.unpriced }),
@@ -79,7 +73,7 @@ export function DaySummary({ day, today, entries, targets, streak, onSetBudget }
     <Card>
       <Column gap="xs">
         <Row wrap>
-          <Text variant="label" tone="quiet" grow>
+          <Text variant="label" tone="quiet" style={styles.label}>
             {label}
           </Text>
           {day > today && <Tag label={t('diary.planned')} />}
@@ -91,9 +85,9 @@ export function DaySummary({ day, today, entries, targets, streak, onSetBudget }
           />
         </Row>
         <Row wrap spread aria-live="polite" aria-atomic>
-          <Text variant="hero" testID="day-spend" maxFontSizeMultiplier={1.5}>
+          <Total testID="day-spend" spoken={spoken} aria-live={undefined}>
             {spend}
-          </Text>
+          </Total>
           {budget !== null && <BudgetLeft spent={totals.costMinor} budget={budget} />}
           {budget === null && day >= today && (
             <Button kind="plain" label={t('diary.setBudget')} style={styles.link} onPress={onSetBudget} />

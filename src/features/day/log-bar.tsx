@@ -3,8 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
+import { useIsNarrow } from '@/ui/room';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -23,6 +24,7 @@ const useStyles = makeStyles((colors) => ({
   way: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '24%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -37,8 +39,7 @@ const useStyles = makeStyles((colors) => ({
 export const LogBar = memo(function LogBar({ onLog }: { onLog: (way: LogWay) => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / fontScale >= 360;
+  const hasRoomForIcons = !useIsNarrow();
   return (
     <View style={styles.bar}>
       {WAYS.map(({ way, label, icon }) => (

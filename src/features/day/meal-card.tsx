@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EntryRow } from '@/components/diary/entry-row';
 import { totalsNote } from '@/components/diary/helping-text';
 import { useEntryAct } from '@/components/diary/use-entry-change';
@@ -18,7 +18,8 @@ import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { SplitRow } from '@/ui/split-row';
+import { LARGE_TEXT_MAX_SCALE, Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { SuggestionChips } from './suggestion-chips';
 
@@ -70,17 +71,25 @@ export const MealCard = memo(function MealCard({
   return (
     <Card rows testID={`meal-${meal}`}>
       <Row gap="none" style={styles.header}>
-        <View style={styles.title}>
+        <SplitRow
+          style={styles.title}
+          end={
+            totals.entries > 0 && (
+              <Text
+                variant="heading"
+                testID={`subtotal-${meal}`}
+                maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+              >
+                {format.money(totals.costMinor)}
+              </Text>
+            )
+          }
+        >
           <Text variant="heading" role="heading" aria-level={2}>
             {name}
           </Text>
           {note !== '' && <Text variant="note">{note}</Text>}
-        </View>
-        {totals.entries > 0 && (
-          <Text variant="heading" testID={`subtotal-${meal}`}>
-            {format.money(totals.costMinor)}
-          </Text>
-        )}
+        </SplitRow>
         {entries.length > 0 && (
           <IconButton
             icon={Ellipsis}

@@ -11,6 +11,7 @@ import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { Verdict, type ProposalProps } from './verdict';
 
 export function ProposalSummary({ input, proposal, wishes, onRevise }: ProposalProps): ReactNode {
@@ -23,9 +24,7 @@ export function ProposalSummary({ input, proposal, wishes, onRevise }: ProposalP
         <Text variant="note">
           {dotted(t('plan.meals', { count: mealCount(proposal.helpings) }), format.dayRange(input.range))}
         </Text>
-        <Text variant="hero" testID="proposal-cost">
-          {format.money(totalsOf(proposal.helpings).costMinor)}
-        </Text>
+        <Total testID="proposal-cost">{format.money(totalsOf(proposal.helpings).costMinor)}</Total>
       </Column>
       <Verdict input={input} proposal={proposal} wishes={wishes} onRevise={onRevise} />
       {excluded.length > 0 && (

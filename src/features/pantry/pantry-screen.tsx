@@ -22,6 +22,7 @@ import { ListRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { Leftovers } from './leftovers';
 import { StockSheet } from './stock-sheet';
 
@@ -45,9 +46,7 @@ function PantryWorth({ items }: { items: readonly PantryItem[] }): ReactNode {
     <Card>
       <Column gap="xs">
         <Text variant="note">{t('shopping.pantry.worth')}</Text>
-        <Text variant="hero" testID="pantry-total">
-          {format.money(totalMinor)}
-        </Text>
+        <Total testID="pantry-total">{format.money(totalMinor)}</Total>
         {unpriced > 0 && <Text variant="note">{t('shopping.unpriced', { count: unpriced })}</Text>}
       </Column>
     </Card>

@@ -15,6 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { PriceChart } from './price-chart';
 
 interface Props {
@@ -33,9 +34,7 @@ function PriceInForce({ product: { id, food }, facts }: Props): ReactNode {
     <Column gap="xs">
       <Text variant="note">{t('shopping.prices.inForce')}</Text>
       <Row wrap spread>
-        <Text variant="hero" testID="price-in-force">
-          {format.money(price.priceMinor)}
-        </Text>
+        <Total testID="price-in-force">{format.money(price.priceMinor)}</Total>
         {price.isOffer && <Tag tone="accent" label={t('shopping.price.offer')} />}
       </Row>
       <Text variant="note">

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { unitPriceText } from '@/components/format/food-text';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
@@ -15,6 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { Tag } from '@/ui/tag';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 
 const styles = StyleSheet.create({
@@ -29,7 +30,7 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
   const format = useFormat();
   const go = useGo();
   const act = useAct();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useTheme();
   const { id, food, brand, photoFile, isRegular } = product;
   const note = dotted(brand, food.pack && format.quantity(food.pack), unitPriceText(food, format, t));
   return (

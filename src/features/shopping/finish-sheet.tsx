@@ -15,6 +15,7 @@ import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { namesText } from './purchase-text';
 import { useFirstPrices } from './use-first-prices';
 
@@ -71,9 +72,7 @@ export function FinishSheet({ list, onClose }: Props): ReactNode {
       ) : (
         <>
           <Column gap="xs">
-            <Text variant="hero">
-              {format.money(receipt.ok ? (receipt.value ?? totalMinor) : totalMinor)}
-            </Text>
+            <Total>{format.money(receipt.ok ? (receipt.value ?? totalMinor) : totalMinor)}</Total>
             <Text variant="note">{t('shopping.finish.items', { count: bought.length })}</Text>
             {unpriced.length > 0 && (
               <Text variant="note">{t('shopping.noPriceFor', { names: namesText(unpriced, t) })}</Text>

@@ -8,6 +8,7 @@ import { Card } from '@/ui/card';
 import { Choices } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { namesText } from './purchase-text';
 
 /** The total, and the shop whose prices it is in. */
@@ -26,9 +27,7 @@ export function ListSummary({ list }: { list: StoredList }): ReactNode {
       <Column gap="xs">
         <Text variant="note">{days ? t('shopping.list.covers', { days }) : t('shopping.list.byHand')}</Text>
         <Row wrap spread>
-          <Text variant="hero" testID="list-total">
-            {format.money(list.totalMinor)}
-          </Text>
+          <Total testID="list-total">{format.money(list.totalMinor)}</Total>
           <Text variant="note">
             {toBuy > 0 ? t('shopping.list.toBuy', { count: toBuy }) : t('shopping.list.allTicked')}
           </Text>

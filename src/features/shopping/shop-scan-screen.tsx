@@ -14,6 +14,7 @@ import { putInBasket } from '@/store/shopping/list-commands';
 import { loadShoppingList } from '@/store/shopping/list-queries';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { useIsShort } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { BasketTotal } from './basket-total';
 import { LineRow } from './line-row';
@@ -23,6 +24,7 @@ import { LineSheet } from './line-sheet';
 export function ShopScanScreen({ route }: ScreenProps<'ShopScan'>): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
+  const isShort = useIsShort();
   const act = useAct();
   const list = useRead(loadShoppingList, useToday());
   const [lastId, setLastId] = useState<string | null>(null);
@@ -45,9 +47,11 @@ export function ShopScanScreen({ route }: ScreenProps<'ShopScan'>): ReactNode {
           <LineRow key={last.key} line={last} onEdit={() => setEditing(last)} />
         </Card>
       ) : (
-        <Text variant="note" center>
-          {t('shopping.scan.hint')}
-        </Text>
+        !isShort && (
+          <Text variant="note" center>
+            {t('shopping.scan.hint')}
+          </Text>
+        )
       )}
       {list && list.lines.length > 0 && <BasketTotal list={list} />}
       <Button label={t('common.done')} onPress={() => go.toSection('Shopping')} />

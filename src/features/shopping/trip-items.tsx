@@ -9,8 +9,9 @@ import { useRead } from '@/components/store/use-read';
 import { basketTotal, paidFor } from '@/domain/shopping/purchase';
 import { loadProducts } from '@/store/products/product-queries';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Tag } from '@/ui/tag';
@@ -73,7 +74,7 @@ export function TripItemsCard({ items, scanning, onScanning }: Props): ReactNode
             })}
           </Column>
         )}
-        <Row>
+        <ButtonRow>
           <Button
             grow
             kind="tonal"
@@ -91,7 +92,7 @@ export function TripItemsCard({ items, scanning, onScanning }: Props): ReactNode
             label={t(scanning ? 'shopping.trip.stopScanning' : 'shopping.list.scan')}
             onPress={() => onScanning(!scanning)}
           />
-        </Row>
+        </ButtonRow>
       </Card>
       {searching ? (
         <Sheet

@@ -17,6 +17,7 @@ import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 
 export function TripsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,9 +46,7 @@ export function TripsScreen(): ReactNode {
     <Card>
       <Column gap="xs">
         <Text variant="note">{t('shopping.trip.paidThisMonth', { month: format.day(today, 'month') })}</Text>
-        <Text variant="hero" testID="trips-total">
-          {format.money(paid.totalMinor)}
-        </Text>
+        <Total testID="trips-total">{format.money(paid.totalMinor)}</Total>
         {paid.unpriced > 0 && <Text variant="note">{t('shopping.unpriced', { count: paid.unpriced })}</Text>}
         <Text variant="note">{t('shopping.trip.apart')}</Text>
       </Column>

@@ -19,6 +19,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { RepeatSheet } from './repeat-sheet';
 
 interface Props {
@@ -58,9 +59,7 @@ export function WeekSummary({ week: { range, entries }, targets, reach }: Props)
       </Row>
       <Column>
         <Row wrap spread>
-          <Text variant="hero" testID="week-cost">
-            {format.money(costMinor)}
-          </Text>
+          <Total testID="week-cost">{format.money(costMinor)}</Total>
           {budget !== null && (
             <Text variant="label" tone={status ? STATUS_TONES[status] : 'quiet'} testID="week-status">
               {t(costMinor > budget ? 'plan.week.over' : 'plan.week.left', {

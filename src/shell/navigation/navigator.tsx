@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayScreen } from '@/features/day/day-screen';
+import { useReducedMotion } from '@/ui/reduced-motion';
 import { useColors, useScheme } from '@/ui/theme';
 import { SECTION_ROUTES, STACK_ROUTES } from '../routes/all';
 import { linking } from './linking';
@@ -15,6 +16,7 @@ const Stack = createNativeStackNavigator();
 const Sections = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
+const NO_MOTION = { ...NO_HEADER, animation: 'none' } as const;
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
@@ -42,6 +44,7 @@ export function Navigator(): ReactNode {
   const { t } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   usePreloadedScreens();
+  const isMotionReduced = useReducedMotion();
   const { ground } = useColors();
   const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: ground } }), [base, ground]);
   return (
@@ -50,7 +53,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={isMotionReduced ? NO_MOTION : NO_HEADER}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_ROUTES.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} layout={framed} />
