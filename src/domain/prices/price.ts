@@ -1,7 +1,7 @@
 import type { StandardMeasure } from '../amounts/measures';
 import type { Quantity } from '../amounts/quantity';
+import type { DayKey } from '../days/day';
 import type { Minor } from '../money/money';
-import type { Moment } from '../stock/stock';
 
 /** Entries are costed at what was paid or typed. A price that was only seen is for comparing shops. */
 export type PriceKind = 'typed' | 'paid' | 'seen';
@@ -13,7 +13,22 @@ export interface PriceTag {
   readonly isOffer: boolean;
 }
 
-export interface Price extends PriceTag, Moment {
+export interface PackPrice {
+  /** Null where the price was cleared. */
+  readonly priceMinor: Minor | null;
+  readonly pack: Quantity<StandardMeasure>;
+}
+
+/** The price that entries are costed at. */
+export interface CurrentPrice extends PackPrice {
+  readonly priceId: string;
+}
+
+export interface Price extends PriceTag {
+  readonly id: string;
+  readonly day: DayKey;
+  /** An ISO instant. It orders the prices of one day. */
+  readonly recordedAt: string;
   readonly productId: string;
   readonly kind: PriceKind;
   /** The shop's name. */

@@ -1,26 +1,17 @@
 import { sql } from 'kysely';
-import type { StandardMeasure } from '@/domain/amounts/measures';
-import type { Quantity } from '@/domain/amounts/quantity';
 import type { DayKey } from '@/domain/days/day';
-import type { Minor } from '@/domain/money/money';
+import type { CurrentPrice } from '@/domain/prices/price';
 import { soldAmount } from '@/domain/stock/as-sold';
 import type { PriceRow } from '../db/schema/shopping';
 import type { Db } from '../db/store';
 import { conversionsOf, type ConversionColumns } from '../stock/conversions';
 import { END_OF_TIME } from '../stock/stock-events';
-import { settleOffers } from './settle-offers';
-
-export interface PackPrice {
-  readonly priceMinor: Minor | null;
-  readonly pack: Quantity<StandardMeasure>;
-}
-
-export interface CurrentPrice extends PackPrice {
-  readonly priceId: string;
-}
+import { candidatesOn, latestPrices, settleOffers } from './settle-offers';
 
 type LatestRow = ConversionColumns &
-  Pick<PriceRow, 'id' | 'productId' | 'priceMinor' | 'packCount' | 'packMeasure' | 'isOffer'>;
+  Pick<PriceRow, 'id' | 'productId' | 'priceMinor' | 'packCount' | 'packMeasure'> & {
+    candidates: string | null;
+  };
 
 /**
  * The price that entries are costed at, by product id: the one last paid or typed, unless that was an offer
@@ -36,23 +27,25 @@ export async function loadCurrentPrices(
     ? sql`WHERE product.id IN (SELECT value FROM json_each(${JSON.stringify(productIds)}))`
     : sql``;
   const { rows } = await sql<LatestRow>`
-    SELECT price.id, productId, priceMinor, price.packCount, price.packMeasure, isOffer,
-      unit, pieceGramsMilli, densityMilli
-    FROM product CROSS JOIN price ON price.rowid = (
-      SELECT rowid FROM price WHERE productId = product.id AND kind != 'seen' AND day <= ${onDay}
-      ORDER BY day DESC, recordedAt DESC, id DESC LIMIT 1
-    ) ${only}`.execute(db);
-  const onOffer = rows.filter(({ isOffer }) => isOffer === 1);
-  const settled = await settleOffers(
+    SELECT latest.id, productId, priceMinor, latest.packCount, latest.packMeasure, unit, pieceGramsMilli, densityMilli,
+      CASE WHEN isOffer THEN ${candidatesOn(onDay)} END AS candidates
+    FROM product CROSS JOIN price AS latest ON latest.rowid = (${latestPrices(onDay, 1)}) ${only}`.execute(
     db,
-    onOffer.map((row) => ({ productId: row.productId, food: conversionsOf(row) })),
-    onDay,
   );
+  const onOffer = rows.flatMap((row) =>
+    row.candidates === null
+      ? []
+      : { productId: row.productId, food: conversionsOf(row), candidates: row.candidates },
+  );
+  const settled = await settleOffers(db, onOffer, onDay);
   const prices = new Map<string, CurrentPrice>();
-  for (const latest of rows) {
-    const { id: priceId, priceMinor, packCount, packMeasure } = settled.get(latest.productId) ?? latest;
-    const pack = { count: packCount, measure: packMeasure };
-    if (soldAmount(conversionsOf(latest), pack)) prices.set(latest.productId, { priceId, priceMinor, pack });
+  for (const row of rows) {
+    const price = settled.get(row.productId) ?? {
+      priceId: row.id,
+      priceMinor: row.priceMinor,
+      pack: { count: row.packCount, measure: row.packMeasure },
+    };
+    if (soldAmount(conversionsOf(row), price.pack)) prices.set(row.productId, price);
   }
   return prices;
 }

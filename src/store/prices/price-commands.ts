@@ -1,10 +1,9 @@
 import type { DayKey } from '@/domain/days/day';
-import type { PriceKind } from '@/domain/prices/price';
+import type { PackPrice, PriceKind } from '@/domain/prices/price';
 import { flag, inBatches, newId } from '../db/columns';
 import type { PriceRow } from '../db/schema/shopping';
 import type { Tx } from '../db/store';
 import { shopIdOf } from '../shopping/shops';
-import type { PackPrice } from './current-prices';
 
 /** By default a normal price, typed today, with no shop. */
 export interface NewPrice extends PackPrice {

@@ -1,95 +1,123 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { Count } from '@/domain/amounts/count';
+import type { StandardMeasure } from '@/domain/amounts/measures';
 import { milli, roundToMilli } from '@/domain/amounts/quantity';
 import type { DayKey } from '@/domain/days/day';
+import type { Minor } from '@/domain/money/money';
 import { offerInForce, type Offer } from '@/domain/prices/offers';
-import { boughtAmount } from '@/domain/shopping/purchase';
+import type { CurrentPrice } from '@/domain/prices/price';
+import { boughtAmount, type BoughtMeasure } from '@/domain/shopping/purchase';
 import type { Conversions } from '@/domain/stock/as-sold';
-import { byMoment } from '@/domain/stock/stock';
-import type { PriceRow, PurchaseRow } from '../db/schema/shopping';
+import type { Flag } from '../db/columns';
 import type { Db } from '../db/store';
-import { packOfColumns } from './pack-columns';
-import { loadStockEvents, USE_SOURCES, type Since } from '../stock/stock-events';
+import { historyUntil, readHistory, USE_SOURCES } from '../stock/stock-events';
 
 /** Offers in a row that are followed until they are used up. It bounds the work for a habitual bargain. */
 const OFFERS_FOLLOWED = 5;
 
-type Candidate = Omit<PriceRow, 'kind' | 'shopId' | 'purchaseId'> & Pick<PurchaseRow, 'count' | 'measure'>;
+type Candidate = [
+  priceId: string,
+  priceMinor: Minor | null,
+  packCount: Count,
+  packMeasure: StandardMeasure,
+  isOffer: Flag,
+  day: DayKey,
+  count: Count,
+  measure: BoughtMeasure,
+];
 
-type OnOffer = Omit<Since, 'from'>;
+/** A product whose latest price is an offer, with the value of `candidatesOn`. */
+export interface OnOffer {
+  readonly productId: string;
+  readonly food: Conversions;
+  readonly candidates: string;
+}
 
 /** A product's last normal price, and the offers since, oldest first. */
-interface Run extends Since {
-  readonly normal: Candidate;
-  readonly offers: readonly (Candidate & Offer)[];
+interface Run extends Omit<OnOffer, 'candidates'> {
+  readonly normal: CurrentPrice;
+  readonly offers: readonly (Offer & { readonly price: CurrentPrice; readonly day: DayKey })[];
 }
 
-function asOffer(food: Conversions, row: Candidate): Candidate & Offer {
-  const bought = boughtAmount(food, { quantity: row, pack: packOfColumns(row) });
-  return { ...row, boughtMilli: bought ? roundToMilli(bought) : milli(0) };
+/** The rowids of the latest prices of the row `product` that were paid or typed. */
+export function latestPrices(onDay: DayKey, limit: number, where = sql`TRUE`): RawBuilder<unknown> {
+  return sql`
+    SELECT rowid FROM price WHERE productId = product.id AND kind != 'seen' AND day <= ${onDay} AND ${where}
+    ORDER BY day DESC, recordedAt DESC, id DESC LIMIT ${sql.lit(limit)}`;
 }
 
-async function loadRuns(db: Db, products: readonly OnOffer[], onDay: DayKey): Promise<Run[]> {
-  const newest = (isOffer: number, limit: number): RawBuilder<unknown> => sql`
-    SELECT key AS position, price.id, price.productId, day, recordedAt, price.priceMinor, price.packCount,
-      price.packMeasure, price.isOffer, coalesce(count, '1') AS count, coalesce(measure, 'package') AS measure
-    FROM json_each(${JSON.stringify(products.map(({ productId }) => productId))})
-    CROSS JOIN price ON price.rowid IN (
-      SELECT rowid FROM price
-      WHERE productId = value AND kind != 'seen' AND isOffer = ${isOffer} AND day <= ${onDay}
-      ORDER BY day DESC, recordedAt DESC, id DESC LIMIT ${sql.lit(limit)}
-    ) LEFT JOIN purchase ON purchase.id = purchaseId`;
-  const { rows } = await sql<Candidate & { position: number }>`
-    ${newest(0, 1)} UNION ALL ${newest(1, OFFERS_FOLLOWED)}`.execute(db);
-  const histories = products.map((): Candidate[] => []);
-  for (const row of rows.sort(byMoment)) histories[row.position]?.push(row);
-  return products.flatMap((product, position) => {
-    const history = histories[position] ?? [];
-    const index = history.findIndex(({ isOffer }) => isOffer === 0);
-    const [normal, first] = [history[index], history[index + 1]];
-    // With no normal price to go back to, an offer is the only price known, and stays.
-    if (!normal || !first || normal.priceMinor === null) return [];
-    const offers = history.slice(index + 1).map((row) => asOffer(product.food, row));
-    return [{ ...product, from: first.day, normal, offers }];
+/** An expression for the last normal price of the row `product` and its latest offers since, oldest first. */
+export function candidatesOn(onDay: DayKey): RawBuilder<string> {
+  const normal = latestPrices(onDay, 1, sql`isOffer = 0`);
+  const offers = latestPrices(onDay, OFFERS_FOLLOWED, sql`day >= normal.day`);
+  return sql`(
+    SELECT json_group_array(json_array(
+      price.id, price.priceMinor, price.packCount, price.packMeasure, price.isOffer, price.day,
+      coalesce(count, '1'), coalesce(measure, 'package')
+    ) ORDER BY price.day, price.recordedAt, price.id)
+    FROM price AS normal CROSS JOIN price ON price.rowid IN (SELECT normal.rowid UNION ALL SELECT * FROM (${offers}))
+    LEFT JOIN purchase ON purchase.id = price.purchaseId WHERE normal.rowid = (${normal}))`;
+}
+
+function priceOf([priceId, priceMinor, count, measure]: Candidate): CurrentPrice {
+  return { priceId, priceMinor, pack: { count, measure } };
+}
+
+/** With no normal price to go back to, an offer is the only price known, and stays. */
+function runOf({ productId, food, candidates }: OnOffer): Run | null {
+  const prices = JSON.parse(candidates) as Candidate[];
+  const index = prices.map(([, , , , isOffer]) => isOffer).lastIndexOf(0);
+  const normal = prices[index] && priceOf(prices[index]);
+  if (!normal || normal.priceMinor === null) return null;
+  const offers = prices.slice(index + 1).map((candidate) => {
+    const [, , , , , day, count, measure] = candidate;
+    const price = priceOf(candidate);
+    const bought = boughtAmount(food, { quantity: { count, measure }, pack: price.pack });
+    return { price, day, boughtMilli: bought ? roundToMilli(bought) : milli(0) };
   });
+  return { productId, food, normal, offers };
 }
 
 /**
- * The products of which more was used since their newest offer than all their offers hold. The running sum
- * stops at that row, so an offer from years ago costs a few rows, and its events need not be loaded.
+ * Each product's history since its first offer. It is left out where more was used since the newest offer than
+ * all its offers hold. The running sum stops at that row, so an offer from years ago costs a few rows.
  */
-async function loadLongGone(db: Db, runs: readonly Run[], onDay: DayKey): Promise<Set<string>> {
+async function loadHistories(db: Db, runs: readonly Run[], onDay: DayKey): Promise<Map<string, string>> {
+  if (runs.length === 0) return new Map();
   const wanted = runs.map(({ productId, food, offers }) => [
     productId,
     food.unit,
+    offers[0]?.day,
     offers.at(-1)?.day,
     offers.reduce((sum, { boughtMilli }) => sum + boughtMilli, 0),
   ]);
   const coveredBy = (source: RawBuilder<unknown>): RawBuilder<unknown> => sql`EXISTS (
     SELECT 1 FROM (
       SELECT sum(amountMilli * 1000 / coalesce(yieldMilli, 1000)) OVER (ORDER BY day ROWS UNBOUNDED PRECEDING) AS usedMilli
-      FROM ${source}
-      WHERE productId = value ->> 0 AND unit = value ->> 1 AND day > value ->> 2 AND day <= ${onDay}
-    ) WHERE usedMilli >= value ->> 3)`;
-  const { rows } = await sql<{ productId: string }>`
-    SELECT value ->> 0 AS productId FROM json_each(${JSON.stringify(wanted)})
-    WHERE ${sql.join(USE_SOURCES.map(coveredBy), sql` OR `)}`.execute(db);
-  return new Set(rows.map(({ productId }) => productId));
+      FROM ${source} WHERE productId = wanted.id AND unit = wanted.unit AND day > lastDay AND day <= ${onDay}
+    ) WHERE usedMilli >= boughtMilli)`;
+  const { rows } = await sql<{ id: string; history: string }>`
+    WITH wanted(id, unit, fromDay, lastDay, boughtMilli) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(${JSON.stringify(wanted)})
+    )
+    SELECT id, ${historyUntil(onDay, sql`price`)} AS history FROM wanted
+    WHERE NOT (${sql.join(USE_SOURCES.map(coveredBy), sql` OR `)})`.execute(db);
+  return new Map(rows.map(({ id, history }) => [id, history]));
 }
 
-/** For products whose latest price is an offer: the price that counts, where there is more than that one to choose from. */
+/** The price that counts for each product, where there is more than its latest offer to choose from. */
 export async function settleOffers(
   db: Db,
   products: readonly OnOffer[],
   onDay: DayKey,
-): Promise<Map<string, Candidate>> {
-  const runs = products.length > 0 ? await loadRuns(db, products, onDay) : [];
-  if (runs.length === 0) return new Map();
-  const longGone = await loadLongGone(db, runs, onDay);
-  const open = runs.filter(({ productId }) => !longGone.has(productId));
-  const events = await loadStockEvents(db, open, onDay);
-  const settled = new Map(runs.map(({ productId, normal }) => [productId, normal]));
-  open.forEach(({ productId, offers, normal }, position) =>
-    settled.set(productId, offerInForce(offers, events[position] ?? []) ?? normal),
+): Promise<Map<string, CurrentPrice>> {
+  const runs = products.flatMap((product) => runOf(product) ?? []);
+  const histories = await loadHistories(db, runs, onDay);
+  return new Map(
+    runs.map(({ productId, food, offers, normal }) => {
+      const byId = new Map(offers.map((offer) => [offer.price.priceId, offer]));
+      const history = readHistory(food, histories.get(productId) ?? '[]', byId);
+      return [productId, offerInForce(history)?.price ?? normal];
+    }),
   );
-  return settled;
 }

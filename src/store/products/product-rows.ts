@@ -4,7 +4,7 @@ import type { Product, ProductDetails } from '@/domain/food/product';
 import { perNutrient } from '@/domain/nutrition/nutrients';
 import { flag } from '../db/columns';
 import type { ProductRow } from '../db/schema/products';
-import type { PackPrice } from '../prices/current-prices';
+import type { PackPrice } from '@/domain/prices/price';
 
 export function productColumns({
   food,

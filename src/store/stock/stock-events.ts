@@ -1,94 +1,88 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Unit } from '@/domain/amounts/measures';
-import { quantityOf, roundToMilli, type Milli } from '@/domain/amounts/quantity';
+import type { Count } from '@/domain/amounts/count';
+import type { StandardMeasure, Unit } from '@/domain/amounts/measures';
+import { milli, quantityOf, roundToMilli, type Milli } from '@/domain/amounts/quantity';
 import type { DayKey } from '@/domain/days/day';
-import { boughtAmount } from '@/domain/shopping/purchase';
+import { boughtAmount, type BoughtMeasure } from '@/domain/shopping/purchase';
 import { beforeCooking, soldAmount, type Conversions } from '@/domain/stock/as-sold';
-import type { Moment, StockEvent } from '@/domain/stock/stock';
-import type { PurchaseRow } from '../db/schema/shopping';
-import type { Db } from '../db/store';
+import type { StockEvent } from '@/domain/stock/stock';
 import { packOfColumns } from '../prices/pack-columns';
+
+// Five years are some 20,000 events, which are too many to send as rows. So SQLite puts a product's events in
+// order, and sends one list of short codes. A number is an amount used. Text is a kind and its fields.
+
+type Sql = RawBuilder<unknown>;
+type UseFields = ['used', amountMilli: string, unit: Unit, yieldMilli?: string];
+type QuantityFields = [Exclude<StockEvent['kind'], 'used'>, Count, BoughtMeasure, Count?, StandardMeasure?];
+type MarkerFields = ['marker', id: string];
 
 export const END_OF_TIME = '9999-12-31' as DayKey;
 
-/** A product, and the first day whose events matter. */
-export interface Since {
-  readonly productId: string;
-  readonly food: Conversions;
-  readonly from: DayKey;
-}
-
-interface UseRow extends Moment {
-  readonly position: number;
-  readonly amountMilli: Milli;
-  readonly unit: Unit;
-  readonly yieldMilli: Milli | null;
-}
-
-type QuantityRow = Moment &
-  Pick<PurchaseRow, 'count' | 'measure' | 'packCount' | 'packMeasure'> & {
-    readonly position: number;
-    readonly kind: StockEvent['kind'];
-  };
-
 /** The two places where a product is used, with the same columns. A meal out takes nothing from home. */
-export const USE_SOURCES: readonly RawBuilder<unknown>[] = [
+export const USE_SOURCES: readonly Sql[] = [
   sql`(SELECT productId, id, day, loggedAt AS recordedAt, amountMilli,
       food ->> 'unit' AS unit, food ->> 'yieldMilli' AS yieldMilli
-    FROM entry WHERE planned = 0 AND eatingOut = 0 AND amountMilli IS NOT NULL AND food IS NOT NULL)`,
+    FROM entry WHERE planned = 0 AND eatingOut = 0 AND amountMilli IS NOT NULL AND food ->> 'unit' IS NOT NULL)`,
   sql`ingredientUse`,
 ];
 
+/**
+ * An expression for the history of the row `wanted`, which has the columns id, unit and fromDay.
+ * `markers` are further rows of products to be placed among the events.
+ */
+export function historyUntil(until: DayKey, markers?: Sql): Sql {
+  const from = (source: Sql, code: Sql): Sql => sql`
+    SELECT day, recordedAt, id, ${code} AS code FROM ${source}
+    WHERE productId = wanted.id AND day BETWEEN wanted.fromDay AND ${until}`;
+  const use = sql`iif(unit = wanted.unit AND yieldMilli IS NULL, amountMilli,
+    concat_ws('|', 'used', amountMilli, unit, yieldMilli))`;
+  const parts = [
+    from(sql`stockCorrection`, sql`concat_ws('|', kind, count, measure)`),
+    ...(markers ? [from(markers, sql`'marker|' || id`)] : []),
+    from(
+      sql`(SELECT purchase.*, day, recordedAt FROM purchase CROSS JOIN trip ON trip.id = tripId)`,
+      sql`concat_ws('|', 'bought', count, measure, packCount, packMeasure)`,
+    ),
+    ...USE_SOURCES.map((source) => from(source, use)),
+  ];
+  return sql`(SELECT json_group_array(code) FROM (${sql.join(parts, sql` UNION ALL `)} ORDER BY 1, 2, 3))`;
+}
+
 /** Null where the product's unit has changed since, and it does not say how to convert. */
-function amountUsed(food: Conversions, { amountMilli, unit, yieldMilli }: UseRow): Milli | null {
-  const asSold = beforeCooking(amountMilli, yieldMilli);
+function amountUsed(food: Conversions, [, amountMilli, unit, yieldMilli]: UseFields): Milli | null {
+  const asSold = beforeCooking(milli(Number(amountMilli)), milli(Number(yieldMilli ?? 0)));
   if (unit === food.unit) return asSold;
   const converted = soldAmount(food, quantityOf(asSold / 1000, unit));
   return converted && roundToMilli(converted);
 }
 
-/** Each product's events from its own first day up to `until`, in the order of `products`. */
-export async function loadStockEvents(
-  db: Db,
-  products: readonly Since[],
-  until: DayKey,
-): Promise<StockEvent[][]> {
-  if (products.length === 0) return [];
-  const wanted = sql`
-    WITH wanted AS MATERIALIZED (
-      SELECT key AS position, value ->> 0 AS productId, value ->> 1 AS fromDay
-      FROM json_each(${JSON.stringify(products.map(({ productId, from }) => [productId, from]))})
-    )`;
-  const inRange = sql`day BETWEEN fromDay AND ${until}`;
-  const usesIn = (source: RawBuilder<unknown>): RawBuilder<unknown> => sql`
-    SELECT position, id, day, recordedAt, amountMilli, unit, yieldMilli
-    FROM wanted CROSS JOIN ${source} USING (productId) WHERE ${inRange}`;
-  const [uses, quantities] = await Promise.all([
-    sql<UseRow>`${wanted} ${sql.join(USE_SOURCES.map(usesIn), sql` UNION ALL `)}`.execute(db),
-    sql<QuantityRow>`${wanted}
-      SELECT position, purchase.id, day, recordedAt, 'bought' AS kind, count, measure, packCount, packMeasure
-      FROM wanted CROSS JOIN purchase USING (productId) CROSS JOIN trip ON trip.id = tripId WHERE ${inRange}
-      UNION ALL
-      SELECT position, id, day, recordedAt, kind, count, measure, NULL, NULL
-      FROM wanted CROSS JOIN stockCorrection USING (productId) WHERE ${inRange}`.execute(db),
-  ]);
+function amountStated(food: Conversions, fields: QuantityFields): Milli | null {
+  const [, count, measure, packCount = null, packMeasure = null] = fields;
+  const pack = packOfColumns({ packCount, packMeasure });
+  const amount = boughtAmount(food, { quantity: { count, measure }, pack });
+  return amount && roundToMilli(amount);
+}
 
-  const events = products.map((): StockEvent[] => []);
-  const add = (
-    { position, id, day, recordedAt }: UseRow | QuantityRow,
-    kind: StockEvent['kind'],
-    amountIn: (food: Conversions) => Milli | null,
-  ): void => {
-    const food = products[position]?.food;
-    const amountMilli = food ? amountIn(food) : null;
-    if (amountMilli !== null) events[position]?.push({ id, day, recordedAt, kind, amountMilli });
-  };
-  for (const row of uses.rows) add(row, 'used', (food) => amountUsed(food, row));
-  for (const row of quantities.rows) {
-    add(row, row.kind, (food) => {
-      const amount = boughtAmount(food, { quantity: row, pack: packOfColumns(row) });
-      return amount && roundToMilli(amount);
-    });
+/** The events of a history, oldest first. Each marker is replaced by its value in `markers`, or left out. */
+export function readHistory<Marker = never>(
+  food: Conversions,
+  history: string,
+  markers?: ReadonlyMap<string, Marker>,
+): (StockEvent | Marker)[] {
+  function read(code: number | string): StockEvent | Marker | null {
+    if (typeof code === 'number') return { kind: 'used', amountMilli: milli(code) };
+    const fields = code.split('|') as UseFields | QuantityFields | MarkerFields;
+    if (fields[0] === 'marker') return markers?.get(fields[1]) ?? null;
+    const amountMilli = fields[0] === 'used' ? amountUsed(food, fields) : amountStated(food, fields);
+    return amountMilli === null ? null : { kind: fields[0], amountMilli };
+  }
+  // The same package is bought and the same helping eaten again and again, and exact conversion is slow.
+  const known = new Map<number | string, StockEvent | Marker | null>();
+  const events: (StockEvent | Marker)[] = [];
+  for (const code of JSON.parse(history) as (number | string)[]) {
+    let event = known.get(code);
+    if (event === undefined) known.set(code, (event = read(code)));
+    if (event !== null) events.push(event);
   }
   return events;
 }

@@ -4,7 +4,7 @@ import type { DayKey } from '@/domain/days/day';
 import { stockAfter } from '@/domain/stock/stock';
 import type { Db } from '../db/store';
 import { conversionsOf, type ConversionColumns } from './conversions';
-import { END_OF_TIME, loadStockEvents } from './stock-events';
+import { END_OF_TIME, historyUntil, readHistory } from './stock-events';
 
 /** How much of each product is at home, as sold and in its own unit. Products with none are left out. */
 export async function loadStock(
@@ -15,20 +15,20 @@ export async function loadStock(
   const only = productIds
     ? sql`AND id IN (SELECT value FROM json_each(${JSON.stringify(productIds)}))`
     : sql``;
-  // Nothing matters from before the last "this much left", or else from before the first purchase.
-  const { rows } = await sql<ConversionColumns & { productId: string; fromDay: DayKey }>`
-    SELECT id AS productId, unit, pieceGramsMilli, densityMilli, coalesce(
-      (SELECT max(day) FROM stockCorrection WHERE productId = product.id AND kind = 'left' AND day <= ${onDay}),
-      (SELECT min(day) FROM purchase CROSS JOIN trip ON trip.id = tripId WHERE productId = product.id)
-    ) AS fromDay
-    FROM product WHERE fromDay IS NOT NULL ${only}`.execute(db);
-  const events = await loadStockEvents(
+  // Nothing matters from before the last "this much left", or else from before the first trip.
+  const { rows } = await sql<ConversionColumns & { id: string; history: string }>`
+    WITH wanted AS MATERIALIZED (
+      SELECT id, unit, pieceGramsMilli, densityMilli, coalesce(
+        (SELECT max(day) FROM stockCorrection WHERE productId = product.id AND kind = 'left' AND day <= ${onDay}),
+        iif(EXISTS (SELECT 1 FROM purchase WHERE productId = product.id), (SELECT min(day) FROM trip), NULL)
+      ) AS fromDay
+      FROM product WHERE fromDay IS NOT NULL ${only}
+    )
+    SELECT id, unit, pieceGramsMilli, densityMilli, ${historyUntil(onDay)} AS history FROM wanted`.execute(
     db,
-    rows.map((row) => ({ productId: row.productId, food: conversionsOf(row), from: row.fromDay })),
-    onDay,
   );
   const levels = rows.map(
-    ({ productId }, position) => [productId, stockAfter(events[position] ?? [])] as const,
+    (row) => [row.id, stockAfter(readHistory(conversionsOf(row), row.history))] as const,
   );
   return new Map(levels.filter(([, amountMilli]) => amountMilli > 0));
 }

@@ -67,7 +67,10 @@ export const DIARY_SCHEMA = [
     day, planned, meal, eatingOut, costMinor, costIsPartial, kcal, protein, carbs, fat, nutrientsArePartial
   )`,
   `CREATE INDEX entryByName ON entry (name, day, planned, costMinor)`,
-  `CREATE INDEX entryByProduct ON entry (productId, day) WHERE productId IS NOT NULL`,
+  // It holds all that stock needs, in the order that stock is used.
+  `CREATE INDEX entryByProduct ON entry (
+    productId, day, loggedAt, id, planned, eatingOut, amountMilli, food ->> 'unit', food ->> 'yieldMilli'
+  ) WHERE productId IS NOT NULL`,
   `CREATE INDEX entryByRecipe ON entry (recipeId, loggedAt) WHERE recipeId IS NOT NULL`,
   `CREATE INDEX entryByBatch ON entry (batchId, planned, amountMilli) WHERE batchId IS NOT NULL`,
   `CREATE TABLE savedMeal (id TEXT PRIMARY KEY, name TEXT NOT NULL) STRICT`,

@@ -124,8 +124,8 @@ export const SHOPPING_SCHEMA = [
     measure TEXT NOT NULL,
     paidMinor INTEGER CHECK (paidMinor >= 0),${PACK_PRICE_COLUMNS}
   ) STRICT`,
-  `CREATE INDEX purchaseByTrip ON purchase (tripId)`,
-  `CREATE INDEX purchaseByProduct ON purchase (productId)`,
+  `CREATE INDEX purchaseByTrip ON purchase (tripId, paidMinor)`,
+  `CREATE INDEX purchaseByProduct ON purchase (productId, tripId, id, count, measure, packCount, packMeasure)`,
   `CREATE TABLE price (${EVENT_COLUMNS},
     productId TEXT NOT NULL REFERENCES product ON DELETE CASCADE,
     kind TEXT NOT NULL CHECK (kind IN ('typed', 'paid', 'seen')),
@@ -136,8 +136,8 @@ export const SHOPPING_SCHEMA = [
     isOffer INTEGER NOT NULL CHECK (isOffer IN (0, 1)),
     purchaseId TEXT UNIQUE REFERENCES purchase ON DELETE CASCADE
   ) STRICT`,
-  `CREATE INDEX priceByProduct ON price (productId, day, recordedAt, id)`,
-  `CREATE INDEX priceByShop ON price (shopId, productId, day, recordedAt, id) WHERE shopId IS NOT NULL`,
+  `CREATE INDEX priceByProduct ON price (productId, day, recordedAt, id, kind, isOffer)`,
+  `CREATE INDEX priceByShop ON price (shopId, productId, isOffer, day, recordedAt, id) WHERE shopId IS NOT NULL`,
   `CREATE TABLE shoppingList (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     shopId TEXT REFERENCES shop ON DELETE SET NULL,
@@ -160,7 +160,7 @@ export const SHOPPING_SCHEMA = [
     measure TEXT NOT NULL,
     costMinor INTEGER CHECK (costMinor >= 0)
   ) STRICT`,
-  `CREATE INDEX stockCorrectionByProduct ON stockCorrection (productId, day)`,
+  `CREATE INDEX stockCorrectionByProduct ON stockCorrection (productId, day, recordedAt, id)`,
   `CREATE TABLE ingredientUse (${EVENT_COLUMNS},
     productId TEXT NOT NULL REFERENCES product ON DELETE CASCADE,
     entryId TEXT REFERENCES entry ON DELETE CASCADE,
@@ -169,7 +169,7 @@ export const SHOPPING_SCHEMA = [
     unit TEXT NOT NULL CHECK (unit IN ('g', 'ml', 'pc')),
     yieldMilli INTEGER CHECK (yieldMilli > 0)
   ) STRICT`,
-  `CREATE INDEX ingredientUseByProduct ON ingredientUse (productId, day)`,
+  `CREATE INDEX ingredientUseByProduct ON ingredientUse (productId, day, recordedAt, id, amountMilli, unit, yieldMilli)`,
   `CREATE INDEX ingredientUseByEntry ON ingredientUse (entryId) WHERE entryId IS NOT NULL`,
   `CREATE INDEX ingredientUseByBatch ON ingredientUse (batchId) WHERE batchId IS NOT NULL`,
 ];
