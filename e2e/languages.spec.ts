@@ -11,7 +11,7 @@ test('the app follows the device’s language until another is chosen', async ({
   await expect(page.getByText('Heute ausgegeben')).toBeVisible();
   await expect(html).toHaveAttribute('lang', 'de');
 
-  await button(page, 'Zum Mittagessen hinzufügen').click();
+  await button(page, 'Mittagessen eintragen').click();
   await tab(page, 'Suche').click();
   await field(page, 'Suchen').fill('Käse');
   await expect(page.getByTestId('food-row').first()).toContainText(/käse/i);
@@ -31,11 +31,11 @@ test('the app follows the device’s language until another is chosen', async ({
   await tab(page, 'Jour').click();
   await expect(entry(page, 'Olivenöl')).toContainText('2 c.à.s.');
   await page.reload();
-  await expect(page.getByText('Dépensé aujourd’hui')).toBeVisible();
+  await expect(page.getByText('Dépense du jour')).toBeVisible();
   await expect(html).toHaveAttribute('lang', 'fr');
   await button(page, 'Rechercher').click();
   await field(page, 'Rechercher').fill('fromage');
-  await expect(page.getByTestId('food-row').first()).toContainText(/fromage/i);
+  await expect(foodRow(page, 'Cheddar')).toContainText('1 tranche');
   await button(page, 'Terminé').click();
 
   await tab(page, 'Réglages').click();

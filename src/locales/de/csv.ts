@@ -32,7 +32,7 @@ export const csv = {
       'Sie hat keine Datumsspalte. Gib dieser Spalte die Überschrift „Datum“. Eine Produktliste braucht „Packungsgröße“ und darf keine Spalte „Mahlzeit“ haben.',
     dailyTotals:
       'Sie enthält Tagessummen, aber keine Lebensmittel. Wähle stattdessen die Datei mit den Einträgen oder Portionen.',
-    tooLarge: 'Sie ist größer als {{megabytes, number}} MB. Teile sie in kleinere Dateien auf.',
+    tooLarge: 'Sie ist größer als {{megabytes, number}} MB. Teile sie in kleinere Dateien auf.',
     tooManyRows: 'Sie hat mehr als {{rows, number}} Zeilen. Teile sie in kleinere Dateien auf.',
     tooManyProducts: 'Sie hat mehr als {{products, number}} Produkte. Teile sie in kleinere Dateien auf.',
     rowTooLong:

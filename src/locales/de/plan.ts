@@ -83,7 +83,7 @@ export const plan = {
     },
     kept: 'angeheftet',
     leftovers: 'Reste',
-    inDiary: 'schon eingetragen',
+    inDiary: 'schon da',
     leftEmpty: 'Leer gelassen',
     nothingKnown: 'Noch kein Vorschlag',
     reserved: 'Lässt etwa {{energy}} für Mahlzeiten, die offen sind oder keine Werte haben.',
@@ -114,7 +114,7 @@ export const plan = {
       'Passt zu deinen Zielen, zu den niedrigsten gefundenen Kosten, und lässt Raum für Mahlzeiten ohne Werte.',
     cheapest: 'Deine üblichen Mahlzeiten zu den niedrigsten gefundenen Kosten.',
     notBoth: 'Mit diesen Mahlzeiten lassen sich Ziele und Budget nicht zugleich einhalten.',
-    closest: 'Näher kommen diese Mahlzeiten nicht heran.',
+    closest: 'Genauer geht es mit diesen Mahlzeiten nicht.',
     overDay_one: 'Ein Tag liegt {{amount}} über dem Tagesbudget.',
     overDay_other: '{{count, number}} Tage liegen über dem Tagesbudget, um insgesamt {{amount}}.',
     over: {
@@ -148,8 +148,8 @@ export const plan = {
     fewDishes_one: 'Nur ein Gericht ist bekannt, deshalb wiederholt es sich.',
     fewDishes_other: 'Nur {{count, number}} Gerichte sind bekannt, deshalb wiederholen sie sich.',
     moreProtein:
-      'Um näher heranzukommen, trage eine Mahlzeit mit mehr Eiweiß ein oder speichere sie, etwa mit Eiern, Fisch, Bohnen oder Joghurt.',
+      'Um deinen Zielen näher zu kommen, trage eine Mahlzeit mit mehr Eiweiß ein oder speichere sie, etwa mit Eiern, Fisch, Bohnen oder Joghurt.',
     otherSizes:
-      'Um näher heranzukommen, trage größere oder kleinere Mahlzeiten oder einen Snack ein oder speichere sie.',
+      'Um deinen Zielen näher zu kommen, trage größere oder kleinere Mahlzeiten oder einen Snack ein oder speichere sie.',
   },
 } as const;

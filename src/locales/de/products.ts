@@ -42,10 +42,10 @@ export const products = {
     unitButton: '{{label}}: {{measure}}',
     measures: { g: 'Gewicht', ml: 'Volumen', pc: 'Anzahl', named: 'Portionen' },
     nutrition: {
-      g: 'Nährwerte pro 100 g',
-      ml: 'Nährwerte pro 100 ml',
-      pc: 'Nährwerte pro Stück',
-      serving: 'Nährwerte pro Portion',
+      g: 'Werte pro 100 g',
+      ml: 'Werte pro 100 ml',
+      pc: 'Werte pro Stück',
+      serving: 'Werte pro Portion',
     },
     labelPer: 'Die Angaben auf dem Etikett gelten pro',
     per: { g: '100 g', ml: '100 ml', pc: 'Stück', serving: 'Portion' },
@@ -65,7 +65,7 @@ export const products = {
     pieceGramsHint: 'Rechnet zwischen Stück und Gewicht um.',
     density: 'Dichte',
     densityUnit: 'g/ml',
-    densityHint: 'Rechnet zwischen Volumen und Gewicht um. Wasser hat 1.',
+    densityHint: 'Rechnet zwischen Volumen und Gewicht um. Wasser hat die Dichte 1.',
     cookedYield: 'Faktor beim Kochen',
     cookedYieldHint:
       'Für alles, was du trocken oder roh kaufst und gekocht oder aufgebrüht einträgst: 3, wenn sich das Gewicht verdreifacht.',

@@ -11,7 +11,7 @@ export const storage = {
     failed:
       'Das Backup ließ sich nicht erstellen. Prüfe, ob auf dem Gerät Platz frei ist, und versuche es erneut.',
     tooLarge:
-      'Das Backup wäre größer als {{megabytes, number}} MB. Entferne einige Fotos und versuche es erneut.',
+      'Das Backup wäre größer als {{megabytes, number}} MB. Entferne einige Fotos und versuche es erneut.',
   },
   reminder: {
     text: 'Für einen Monat deiner Einträge gibt es kein Backup. Geht dieses Gerät verloren, sind auch sie weg.',
@@ -22,7 +22,7 @@ export const storage = {
     title: 'Wiederherstellen oder importieren',
     text: 'Wähle ein Backup oder eine CSV-Datei aus dieser App, Cronometer, MyFitnessPal oder Lose It. Du siehst den Inhalt, bevor sich etwas ändert.',
     button: 'Datei wählen',
-    limits: 'Backups bis {{backup, number}} MB, CSV-Dateien bis {{csv, number}} MB',
+    limits: 'Backups bis {{backup, number}} MB, CSV-Dateien bis {{csv, number}} MB',
     checking: 'Backup wird geprüft',
   },
   refused: {
@@ -34,7 +34,7 @@ export const storage = {
     newer:
       'Dieses Backup stammt aus einer neueren Version der App. Aktualisiere die App und versuche es erneut.',
     tooLarge:
-      'Diese Datei ist zu groß. Ein Backup darf {{packed, number}} MB groß sein, entpackt {{unpacked, number}} MB.',
+      'Diese Datei ist zu groß. Ein Backup darf {{packed, number}} MB groß sein, entpackt {{unpacked, number}} MB.',
     unreadable: 'Das ließ sich nicht lesen. Nichts wurde geändert. Bitte versuche es erneut.',
     where: 'Der Fehler liegt in {{part}}.',
   },
@@ -65,7 +65,7 @@ export const storage = {
     title_one: '{{count, number}} Eintrag wiederhergestellt',
     title_other: '{{count, number}} Einträge wiederhergestellt',
     text: 'Der vorherige Stand liegt unten als Sicherheitskopie.',
-    open: 'Tagebuch öffnen',
+    open: 'Zum Tagebuch',
     undoing: 'Tagebuch wird zurückgeholt',
     undone: 'Dein Tagebuch ist wieder wie vorher',
   },

@@ -11,10 +11,10 @@ export const trends = {
     same: 'Etwa so viel wie {{period}} ({{before}})',
     zero: 'Zum Vergleich: {{before}} für {{period}}',
   },
-  perLoggedDay_one: 'pro Tag, bei {{count, number}} erfassten Tag',
-  perLoggedDay_other: 'pro Tag, bei {{count, number}} erfassten Tagen',
-  perDayBefore_one: 'im Zeitraum davor, bei {{count, number}} erfassten Tag',
-  perDayBefore_other: 'im Zeitraum davor, bei {{count, number}} erfassten Tagen',
+  perLoggedDay_one: 'pro Tag, bei {{count, number}} Tag mit Einträgen',
+  perLoggedDay_other: 'pro Tag, bei {{count, number}} Tagen mit Einträgen',
+  perDayBefore_one: 'im Zeitraum davor, bei {{count, number}} Tag mit Einträgen',
+  perDayBefore_other: 'im Zeitraum davor, bei {{count, number}} Tagen mit Einträgen',
   logMeal: 'Mahlzeit eintragen',
   charts: {
     cost: {
@@ -43,9 +43,9 @@ export const trends = {
   },
   goalOf: 'Ziel {{amount}}',
   calendar: {
-    title: 'Budgetkalender',
-    streak_one: '{{count, number}} Tag in Folge',
-    streak_other: '{{count, number}} Tage in Folge',
+    title: 'Kalender',
+    streak_one: 'Serie: {{count, number}} Tag',
+    streak_other: 'Serie: {{count, number}} Tage',
     streakKey: 'Serie',
     inStreak: 'Teil deiner Serie',
     nothing: 'nichts eingetragen',

@@ -12,8 +12,8 @@ export const plan = {
   figures: {
     ofEnergy: 'of {{goal}}',
     ofProtein: 'of {{goal}} protein',
-    unknown_one: '{{count, number}} entry lacks nutrients',
-    unknown_other: '{{count, number}} entries lack nutrients',
+    unknown_one: '{{count, number}} entry lacks a nutrient',
+    unknown_other: '{{count, number}} entries lack a nutrient',
   },
   week: {
     previous: 'Previous week',

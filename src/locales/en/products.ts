@@ -6,7 +6,7 @@ export const products = {
     regular: 'Mark {{name}} as regular',
     emptyTitle: 'No products yet',
     emptyText:
-      'Add something you buy, with its package size and price. Every helping you log is then costed for you.',
+      'Add something you buy, with its package size and price. Whatever you log of it is then costed for you.',
     noMatchTitle: 'No product matches',
     noMatchText: 'Check the spelling, or add it as a new product.',
     noRegularsTitle: 'No regulars here',
@@ -87,7 +87,7 @@ export const products = {
     recipes_one: '{{count, number}} recipe uses it, and keeps a copy.',
     recipes_other: '{{count, number}} recipes use it, and each keeps a copy.',
     lost: 'Its photo, its prices and what you have of it at home are removed. This cannot be undone.',
-    done: '{{name}} deleted',
+    done: 'Deleted {{name}}',
   },
   mend: {
     decline: 'Leave as logged',

@@ -17,7 +17,7 @@ export const shopping = {
   price: {
     label: 'Price',
     update: 'Update price',
-    add: 'Add a price',
+    add: 'Add price',
     now: 'Now {{price}}',
     packSize: 'Package size',
     looseSize: 'Price is for',

@@ -32,7 +32,7 @@ export const csv = {
       'No tiene una columna de fechas. Ponle a esa columna el encabezado «fecha». Una lista de productos necesita «package size» y no debe tener «comida».',
     dailyTotals:
       'Contiene totales diarios, pero no alimentos. Elige el archivo con los registros o las raciones.',
-    tooLarge: 'Ocupa más de {{megabytes, number}} MB. Divídelo en archivos más pequeños.',
+    tooLarge: 'Ocupa más de {{megabytes, number}} MB. Divídelo en archivos más pequeños.',
     tooManyRows: 'Tiene más de {{rows, number}} filas. Divídelo en archivos más pequeños.',
     tooManyProducts: 'Tiene más de {{products, number}} productos. Divídelo en archivos más pequeños.',
     rowTooLong:

@@ -41,12 +41,7 @@ export const products = {
     servingUnit: 'Unidad de la ración',
     unitButton: '{{label}}: {{measure}}',
     measures: { g: 'Peso', ml: 'Volumen', pc: 'Número', named: 'Raciones' },
-    nutrition: {
-      g: 'Nutrientes por 100 g',
-      ml: 'Nutrientes por 100 ml',
-      pc: 'Nutrientes por unidad',
-      serving: 'Nutrientes por ración',
-    },
+    nutrition: { g: 'Por 100 g', ml: 'Por 100 ml', pc: 'Por unidad', serving: 'Por ración' },
     labelPer: 'Los valores de la etiqueta son por',
     per: { g: '100 g', ml: '100 ml', pc: 'unidad', serving: 'ración' },
     energyUnit: 'Unidad de energía',

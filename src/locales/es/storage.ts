@@ -10,7 +10,7 @@ export const storage = {
     made: 'Copia hecha. Comprueba que {{name}} queda guardado fuera de este dispositivo.',
     failed:
       'No se pudo hacer la copia. Comprueba que hay espacio libre en el dispositivo e inténtalo de nuevo.',
-    tooLarge: 'La copia ocuparía más de {{megabytes, number}} MB. Quita algunas fotos e inténtalo de nuevo.',
+    tooLarge: 'La copia ocuparía más de {{megabytes, number}} MB. Quita algunas fotos e inténtalo de nuevo.',
   },
   reminder: {
     text: 'Un mes de tus registros no tiene copia de seguridad. Si pierdes este dispositivo, los pierdes también.',
@@ -21,7 +21,7 @@ export const storage = {
     title: 'Restaurar o importar',
     text: 'Elige una copia de seguridad o un archivo CSV de esta app, Cronometer, MyFitnessPal o Lose It. Verás lo que contiene antes de que cambie nada.',
     button: 'Elegir archivo',
-    limits: 'Copias de hasta {{backup, number}} MB, archivos CSV de hasta {{csv, number}} MB',
+    limits: 'Copias de hasta {{backup, number}} MB, archivos CSV de hasta {{csv, number}} MB',
     checking: 'Comprobando la copia',
   },
   refused: {
@@ -33,7 +33,7 @@ export const storage = {
     newer:
       'Esta copia se hizo con una versión más reciente de la app. Actualiza la app e inténtalo de nuevo.',
     tooLarge:
-      'Este archivo es demasiado grande. Una copia puede ocupar {{packed, number}} MB, y {{unpacked, number}} MB descomprimida.',
+      'Este archivo es demasiado grande. Una copia puede ocupar {{packed, number}} MB, y {{unpacked, number}} MB descomprimida.',
     unreadable: 'No se pudo leer y no se cambió nada. Inténtalo de nuevo.',
     where: 'El fallo está en {{part}}.',
   },

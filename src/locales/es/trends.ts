@@ -43,7 +43,7 @@ export const trends = {
   },
   goalOf: 'Objetivo: {{amount}}',
   calendar: {
-    title: 'Calendario del presupuesto',
+    title: 'Calendario',
     streak_one: 'Racha de {{count, number}} día',
     streak_other: 'Racha de {{count, number}} días',
     streakKey: 'Racha',

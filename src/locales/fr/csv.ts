@@ -30,7 +30,7 @@ export const csv = {
       'Il n’a pas de colonne de dates. Donnez à cette colonne l’en-tête « date ». Une liste de produits doit avoir « package size » et pas de colonne « repas ».',
     dailyTotals:
       'Il contient des totaux par jour, mais aucun aliment. Choisissez plutôt le fichier des entrées ou des portions.',
-    tooLarge: 'Il dépasse {{megabytes, number}} Mo. Divisez-le en fichiers plus petits.',
+    tooLarge: 'Il dépasse {{megabytes, number}} Mo. Divisez-le en fichiers plus petits.',
     tooManyRows: 'Il compte plus de {{rows, number}} lignes. Divisez-le en fichiers plus petits.',
     tooManyProducts: 'Il compte plus de {{products, number}} produits. Divisez-le en fichiers plus petits.',
     rowTooLong:

@@ -8,7 +8,7 @@ export const diary = {
   previousYear: 'Année précédente',
   nextYear: 'Année suivante',
   selectedDay: '{{date}}, sélectionné',
-  spentToday: 'Dépensé aujourd’hui',
+  spentToday: 'Dépense du jour',
   spent: 'Dépensé',
   plannedSpend: 'Dépense prévue',
   planned: 'Prévu',

@@ -41,12 +41,7 @@ export const products = {
     servingUnit: 'Unité de la portion',
     unitButton: '{{label}} : {{measure}}',
     measures: { g: 'Poids', ml: 'Volume', pc: 'Nombre', named: 'Portions' },
-    nutrition: {
-      g: 'Valeurs pour 100 g',
-      ml: 'Valeurs pour 100 ml',
-      pc: 'Valeurs par pièce',
-      serving: 'Valeurs par portion',
-    },
+    nutrition: { g: 'Pour 100 g', ml: 'Pour 100 ml', pc: 'Par pièce', serving: 'Par portion' },
     labelPer: 'Les valeurs de l’étiquette sont pour',
     per: { g: '100 g', ml: '100 ml', pc: 'pièce', serving: 'portion' },
     energyUnit: 'Unité d’énergie',

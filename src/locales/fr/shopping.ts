@@ -156,7 +156,7 @@ export const shopping = {
     leftovers: 'Restes',
     atHome: '{{amount}} en réserve',
     amount: 'Quantité',
-    left: 'Il en reste autant',
+    left: 'Voilà ce qui reste',
     thrownAway: 'Jeté',
     usedUp: 'Épuisé',
     buyMore: 'Ajouter à la liste de courses',

@@ -9,7 +9,7 @@ export const storage = {
     never: 'Aucune sauvegarde',
     made: 'Sauvegarde créée. Vérifiez que {{name}} est enregistré ailleurs que sur cet appareil.',
     failed: 'La sauvegarde a échoué. Vérifiez l’espace libre sur cet appareil, puis réessayez.',
-    tooLarge: 'La sauvegarde dépasserait {{megabytes, number}} Mo. Retirez des photos, puis réessayez.',
+    tooLarge: 'La sauvegarde dépasserait {{megabytes, number}} Mo. Retirez des photos, puis réessayez.',
   },
   reminder: {
     text: 'Un mois de vos entrées n’est pas sauvegardé. Si vous perdez cet appareil, vous les perdez aussi.',
@@ -20,7 +20,7 @@ export const storage = {
     title: 'Restaurer ou importer',
     text: 'Choisissez une sauvegarde, ou un fichier CSV de cette app, de Cronometer, de MyFitnessPal ou de Lose It. Vous verrez son contenu avant tout changement.',
     button: 'Choisir un fichier',
-    limits: 'Sauvegardes jusqu’à {{backup, number}} Mo, fichiers CSV jusqu’à {{csv, number}} Mo',
+    limits: 'Sauvegardes jusqu’à {{backup, number}} Mo, fichiers CSV jusqu’à {{csv, number}} Mo',
     checking: 'Vérification de la sauvegarde',
   },
   refused: {
@@ -31,7 +31,7 @@ export const storage = {
     damaged: 'Cette sauvegarde est endommagée, et rien n’a été modifié. Essayez-en une autre.',
     newer: 'Cette sauvegarde vient d’une version plus récente de l’app. Mettez l’app à jour, puis réessayez.',
     tooLarge:
-      'Ce fichier est trop volumineux. Une sauvegarde peut faire {{packed, number}} Mo, et {{unpacked, number}} Mo une fois décompressée.',
+      'Ce fichier est trop volumineux. Une sauvegarde peut faire {{packed, number}} Mo, et {{unpacked, number}} Mo une fois décompressée.',
     unreadable: 'La lecture a échoué et rien n’a été modifié. Veuillez réessayer.',
     where: 'L’erreur se trouve dans {{part}}.',
   },

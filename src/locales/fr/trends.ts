@@ -43,7 +43,7 @@ export const trends = {
   },
   goalOf: 'Objectif {{amount}}',
   calendar: {
-    title: 'Calendrier du budget',
+    title: 'Calendrier',
     streak_one: 'Série de {{count, number}} jour',
     streak_other: 'Série de {{count, number}} jours',
     streakKey: 'Série',
