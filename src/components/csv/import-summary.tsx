@@ -6,6 +6,7 @@ import { NUTRIENTS } from '@/domain/nutrition/nutrients';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { CostLabel } from '../diary/cost-label';
 import { dotted } from '../format/formatter';
 import { useFormat } from '../format/use-format';
@@ -24,7 +25,7 @@ function EntryTotals({ entries }: Pick<Reading, 'entries'>): ReactNode {
   return (
     <Column gap="md">
       <Column gap="none">
-        <Text variant="hero">{priced > 0 ? format.money(costMinor) : count}</Text>
+        <Total>{priced > 0 ? format.money(costMinor) : count}</Total>
         <Text>{dotted(priced > 0 && count, format.dayRange(days))}</Text>
         {unpriced > 0 && (
           <Text variant="note">
@@ -70,7 +71,7 @@ export const ImportSummary = memo(function ImportSummary({ preview }: { preview:
   return (
     <>
       <EntryTotals entries={entries} />
-      {products.length > 0 && <Text variant="hero">{t('csv.products', { count: products.length })}</Text>}
+      {products.length > 0 && <Total>{t('csv.products', { count: products.length })}</Total>}
       {entries.length + products.length === 0 && <Text>{t('csv.noRows')}</Text>}
       {notes.map((note) => (
         <Text key={note} tone="quiet">

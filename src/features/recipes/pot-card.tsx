@@ -11,16 +11,16 @@ import { foodLacks } from '@/domain/trends/filling-in';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useTableStyles } from '@/ui/table-styles';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { Total } from '@/ui/total';
 import { yieldText } from './recipe-text';
 
 const useStyles = makeStyles((colors) => ({
   line: { paddingVertical: 6, borderTopWidth: 1, borderColor: colors.line },
   head: { paddingBottom: space.xs },
-  name: { flex: 1 },
-  figure: { flex: 1, textAlign: 'right' },
 }));
 
 /** A recipe's cost and nutrients, for a portion and for the pot. */
@@ -32,6 +32,7 @@ export function PotCard({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const table = useTableStyles();
   const [portion, pot] = [partOf(food), partOf(food, WHOLE_POT)];
   const portionName = format.quantity(food.serving);
   const costOf = ({ costMinor }: Helping): string =>
@@ -49,9 +50,9 @@ export function PotCard({
       <Row>
         <Column grow gap="none">
           <Text variant="note">{t('recipes.costOf', { amount: portionName })}</Text>
-          <Text variant="hero" tone={portion.costMinor === null ? 'quiet' : 'text'} testID="portion-cost">
+          <Total tone={portion.costMinor === null ? 'quiet' : 'text'} testID="portion-cost">
             {costOf(portion)}
-          </Text>
+          </Total>
           <Text variant="note">{t('recipes.makes', { amount: yieldText(makes, format) })}</Text>
         </Column>
         {photoFile && <Thumbnail photoFile={photoFile} name={name} size={96} />}
@@ -66,23 +67,23 @@ export function PotCard({
         }
       />
       <View role="table" aria-label={name}>
-        <Row role="row" style={styles.head}>
-          <View role="cell" style={styles.name} />
+        <Row wrap role="row" style={[table.line, styles.head]}>
+          <View role="cell" style={table.name} />
           {[portionName, t('recipes.wholePot')].map((heading) => (
-            <Text key={heading} role="columnheader" variant="note" style={styles.figure}>
+            <Text key={heading} role="columnheader" variant="note" style={table.figure}>
               {heading}
             </Text>
           ))}
         </Row>
         {lines.map(({ label, figureOf }) => (
-          <Row key={label} role="row" style={styles.line}>
-            <Text role="rowheader" style={styles.name}>
+          <Row key={label} wrap role="row" style={[table.line, styles.line]}>
+            <Text role="rowheader" style={table.name}>
               {label}
             </Text>
-            <Text role="cell" variant="strong" style={styles.figure}>
+            <Text role="cell" variant="strong" style={table.figure}>
               {figureOf(portion)}
             </Text>
-            <Text role="cell" tone="quiet" style={styles.figure}>
+            <Text role="cell" tone="quiet" style={table.figure}>
               {figureOf(pot)}
             </Text>
           </Row>

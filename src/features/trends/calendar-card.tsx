@@ -21,12 +21,15 @@ import { Tag } from '@/ui/tag';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
+import { TOUCH } from '@/ui/tokens';
 import { BUDGET_STATUSES, statusOfBar } from './trend-text';
 
 const MARKS = { within: Check, close: EqualApproximately, over: ChevronsUp };
 
 const useStyles = makeStyles((colors) => ({
-  day: { minWidth: 0, paddingTop: 3, justifyContent: 'flex-start' },
+  // As wide as its grid, which on the narrowest phones is wider than the other cards.
+  card: { width: '100%', minWidth: 7 * TOUCH, alignSelf: 'center' },
+  day: { paddingTop: 3, justifyContent: 'flex-start' },
   tile: {
     height: 40,
     marginHorizontal: 3,
@@ -94,6 +97,7 @@ export function CalendarCard({ trend }: { trend: Trend }): ReactNode {
     <Card
       title={t('trends.calendar.title')}
       testID="trend-calendar"
+      style={styles.card}
       aside={
         streak && (
           <Tag tone="accent" icon={Flame} label={t('trends.calendar.streak', { count: streak.days })} />

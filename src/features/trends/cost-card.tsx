@@ -11,6 +11,7 @@ import { Card } from '@/ui/card';
 import { FieldRow } from '@/ui/field-row';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { Total } from '@/ui/total';
 import { Comparison } from './comparison';
 import { LackingLink } from './foot-link';
 import { PeriodStepper } from './period-stepper';
@@ -54,9 +55,7 @@ export function CostCard({ trend, period, onShow }: Props): ReactNode {
       <PeriodStepper trend={trend} period={period} onChange={onShow} />
       <Column gap="none">
         <Text variant="note">{t('trends.costOfEaten')}</Text>
-        <Text variant="hero" testID="trend-total" aria-live="polite">
-          {format.money(total)}
-        </Text>
+        <Total testID="trend-total">{format.money(total)}</Total>
         <Comparison trend={trend} of="total" />
       </Column>
       {average === null ? (

@@ -21,7 +21,7 @@ export function ListSheet<Item>({
 }: ListProps<Item> & { onClose: () => void }): ReactNode {
   return (
     <Sheet tall title={title} subtitle={subtitle} onClose={onClose}>
-      <LongList bare items={items} keyOf={keyOf} renderItem={(item) => renderItem(item, onClose)} />
+      <LongList bare textOnly items={items} keyOf={keyOf} renderItem={(item) => renderItem(item, onClose)} />
     </Sheet>
   );
 }
