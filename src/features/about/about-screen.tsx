@@ -39,7 +39,7 @@ export function AboutScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
   return (
     <StackPage textOnly title={t('foodData.title')}>
-      <Card title={t('foodData.appName')}>
+      <Card title={t('common.appName')}>
         {version && <Text variant="note">{t('foodData.version', { version })}</Text>}
         <Text>{t('foodData.intro')}</Text>
       </Card>

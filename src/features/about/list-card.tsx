@@ -34,7 +34,7 @@ export function ListCard<List extends ListName>({ list, title, children }: Props
       ) : (
         <>
           <Notice tone="danger" text={t('foodData.failed')} />
-          <Button label={t('foodData.retry')} onPress={() => void refetch()} />
+          <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
         </>
       )}
     </Card>

@@ -1,11 +1,9 @@
 export const foodData = {
   title: 'Über die App',
-  appName: 'Food Cost Tracker',
   version: 'Version {{version}}',
   intro: 'Diese Lebensmittel sind in der App enthalten. Beim Suchen und Scannen wird also nichts gesendet.',
   loading: 'Liste wird geladen …',
   failed: 'Diese Liste ließ sich nicht laden. Deine eigenen Lebensmittel betrifft das nicht.',
-  retry: 'Erneut versuchen',
   generic: {
     title: 'Allgemeine Lebensmittel',
     source: 'USDA National Nutrient Database, Ausgabe 28 (2015)',

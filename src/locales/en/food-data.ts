@@ -1,11 +1,9 @@
 export const foodData = {
   title: 'About',
-  appName: 'Food Cost Tracker',
   version: 'Version {{version}}',
   intro: 'The foods below are built into the app, so searching and scanning send nothing anywhere.',
   loading: 'Loading the list…',
   failed: 'This list could not be loaded. Your own foods are not affected.',
-  retry: 'Try again',
   generic: {
     title: 'Generic foods',
     source: 'USDA National Nutrient Database, release 28 (2015)',

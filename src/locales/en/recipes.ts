@@ -58,7 +58,7 @@ export const recipes = {
     needsYield: 'Enter the portions, the cooked weight, or both.',
     add: 'Add ingredients',
     addOne: 'Add {{name}} to the recipe',
-    pickHint: 'Type an amount with the food, such as "onion 150g", and press Enter.',
+    pickHint: 'Type an amount with the food, such as “onion 150g”, and press Enter.',
     added: 'Added {{amount}} {{name}}',
     none: 'Add at least one ingredient.',
     tooMany: 'A recipe can have at most {{max, number}} ingredients.',

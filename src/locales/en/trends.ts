@@ -37,9 +37,9 @@ export const trends = {
   chartSummary: '{{title}}, {{range}}. Highest: {{highest}}, {{when}}.',
   status: { within: 'Within', close: 'Near', over: 'Over' },
   budgetOf: {
-    within: 'Within the budget of {{amount}}',
-    close: 'Near the budget of {{amount}}',
-    over: 'Over the budget of {{amount}}',
+    within: 'Within budget of {{amount}}',
+    close: 'Near budget of {{amount}}',
+    over: 'Over budget of {{amount}}',
   },
   goalOf: 'Goal {{amount}}',
   calendar: {
@@ -59,8 +59,8 @@ export const trends = {
   splits: { food: 'Food', meal: 'Meal', place: 'Home or out' },
   atHome: 'At home',
   eatingOut: 'Eating out',
-  withoutPrice_one: '{{count, number}} with no price',
-  withoutPrice_other: '{{count, number}} with no price',
+  withoutPrice_one: '{{count, number}} without a price',
+  withoutPrice_other: '{{count, number}} without a price',
   showAll_one: 'Show {{count, number}}',
   showAll_other: 'Show all {{count, number}}',
   value: {

@@ -25,7 +25,7 @@ export const diary = {
   budgetPrompt: {
     title: 'Fija un presupuesto diario',
     text: 'Mira de un vistazo cuánto queda para hoy. Puedes cambiarlo cuando quieras.',
-    start: 'Elegir un importe',
+    start: 'Elegir importe',
     later: 'Ahora no',
     field: 'Presupuesto diario',
     holds: 'Se aplica desde hoy.',

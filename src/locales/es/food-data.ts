@@ -1,11 +1,9 @@
 export const foodData = {
   title: 'Acerca de',
-  appName: 'Food Cost Tracker',
   version: 'Versión {{version}}',
   intro: 'Estos alimentos vienen con la app, así que al buscar y escanear no se envía nada.',
   loading: 'Cargando la lista…',
   failed: 'No se pudo cargar esta lista. No afecta a tus propios alimentos.',
-  retry: 'Reintentar',
   generic: {
     title: 'Alimentos genéricos',
     source: 'USDA National Nutrient Database, versión 28 (2015)',

@@ -25,7 +25,7 @@ export const diary = {
   budgetPrompt: {
     title: 'Fixez un budget par jour',
     text: 'Voyez d’un coup d’œil ce qu’il reste pour aujourd’hui. Vous pouvez le changer à tout moment.',
-    start: 'Choisir un montant',
+    start: 'Fixer le budget',
     later: 'Plus tard',
     field: 'Budget par jour',
     holds: 'Il s’applique dès aujourd’hui.',

@@ -1,11 +1,9 @@
 export const foodData = {
   title: 'À propos',
-  appName: 'Food Cost Tracker',
   version: 'Version {{version}}',
   intro: 'Les aliments ci-dessous sont intégrés à l’app : la recherche et le scan n’envoient donc rien.',
   loading: 'Chargement de la liste…',
   failed: 'Cette liste n’a pas pu être chargée. Vos propres aliments ne sont pas concernés.',
-  retry: 'Réessayer',
   generic: {
     title: 'Aliments génériques',
     source: 'USDA National Nutrient Database, version 28 (2015)',
