@@ -8,7 +8,6 @@ import { canLog } from '@/domain/diary/logged-quantity';
 import type { FoodChoice } from '@/domain/food/food';
 import type { OwnFood } from '@/domain/food/own-food';
 import type { SavedMeal } from '@/store/diary/saved-meals';
-import { loadOwnFoods } from '@/store/foods/own-foods';
 import type { Focusable } from '@/ui/auto-focus';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,9 +16,9 @@ import { LongList } from '@/ui/long-list';
 import { Spinner } from '@/ui/spinner';
 import { usePreferences } from '../format/use-format';
 import { useBuiltInSearch } from '../reference/use-built-in-search';
-import { useRead } from '../store/use-read';
 import { PickerRowView } from './picker-row';
 import { byLikelihood, namesOwnFood, savedRows, searchRows, type PickerRow } from './picker-rows';
+import { useOwnFoods } from './use-own-foods';
 
 export interface FoodPickerProps {
   readonly filter?: (food: OwnFood) => boolean;
@@ -45,6 +44,7 @@ export interface FoodPickerProps {
 
 /** Longer than any name with its amount. */
 const LONGEST_SEARCH = 120;
+const NO_FOODS: readonly OwnFood[] = [];
 const NO_MEALS: readonly SavedMeal[] = [];
 const NO_BUILT_IN = { generic: [], branded: [] };
 
@@ -57,16 +57,18 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   const [text, setText] = useState('');
   const enterWaits = useRef(false);
 
-  const loaded = useRead(loadOwnFoods);
+  const { foods: loaded, isComplete } = useOwnFoods();
   // The list keeps the order it opened with, so that logging a row does not move the rows under the finger.
   const [lastUses] = useState(() => new Map<string, string | null>());
-  const foods = useMemo(() => {
-    const asOpened = (loaded ?? []).map((food) => {
+  const listed = useMemo(() => {
+    const asOpened = loaded.map((food) => {
       if (!lastUses.has(food.origin.id)) lastUses.set(food.origin.id, food.lastUsedAt);
-      return { ...food, lastUsedAt: lastUses.get(food.origin.id) ?? null };
+      const lastUsedAt = lastUses.get(food.origin.id) ?? null;
+      return lastUsedAt === food.lastUsedAt ? food : { ...food, lastUsedAt };
     });
     return byLikelihood(filter ? asOpened.filter(filter) : asOpened);
   }, [loaded, filter, lastUses]);
+  const foods = isComplete ? listed : NO_FOODS;
   const query = useMemo(() => {
     const words = text.trim().slice(0, LONGEST_SEARCH);
     const parsed = parseFoodQuery(words, format.marks, measureSystem);
@@ -75,8 +77,8 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   const builtIn = useBuiltInSearch(query.words);
   const meals = savedMeals?.meals ?? NO_MEALS;
   const rows = useMemo(
-    () => (query.words ? searchRows(query, foods, meals, builtIn) : savedRows(foods, meals)),
-    [query, foods, meals, builtIn],
+    () => (query.words ? searchRows(query, foods, meals, builtIn) : savedRows(listed, meals)),
+    [query, foods, listed, meals, builtIn],
   );
 
   function open(row: PickerRow): void {
@@ -97,8 +99,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   }
 
   const [first] = rows;
-  const isSettled =
-    loaded !== undefined && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
+  const isSettled = isComplete && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
   function enter(): void {
     if (query.words === '') return;
     // Built-in rows may still be those of an earlier text, so only one of the user's own is taken at once.

@@ -88,11 +88,11 @@ export function searchRows(
   ).slice(0, MOST_OWN_MATCHES);
   const ownMeals = amount ? [] : searchByName(meals, ({ name }) => name, words);
   // A built-in food that has become a product is that product, whichever name it was found by.
-  const adopted = new Map(
-    foods
-      .flatMap((food) => [[food.builtInId, food] as const, [food.barcode, food] as const])
-      .filter(([key]) => key),
-  );
+  const adopted = new Map<unknown, OwnFood>();
+  for (const food of foods) {
+    if (food.builtInId) adopted.set(food.builtInId, food);
+    if (food.barcode) adopted.set(food.barcode, food);
+  }
   const productOf = ({ origin }: FoodChoice<BuiltInRef>): OwnFood | undefined =>
     adopted.get(origin.id) ?? adopted.get(origin.barcode);
   const yours = new Set([

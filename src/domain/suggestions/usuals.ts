@@ -1,4 +1,3 @@
-import { daysBetween, weekdayOf, type DayKey } from '../days/day';
 import type { Helping } from '../diary/entry';
 import { refKey } from '../food/food';
 
@@ -6,15 +5,13 @@ const HALF_LIFE_DAYS = 21;
 const SAME_WEEKDAY_WEIGHT = 10;
 
 /**
- * How likely a food is on `day`, from the days it was eaten at that meal. Recent days count for more,
+ * How likely a food is on a day, from how many days away it was eaten at that meal. Recent days count for more,
  * and the same weekday for so much more that Sunday's pancakes beat the weekday porridge on a Sunday.
  */
-export function likelihood(daysEaten: readonly DayKey[], day: DayKey): number {
-  const weekday = weekdayOf(day);
-  const sum = (days: readonly DayKey[]): number =>
-    days.reduce((total, eaten) => total + 0.5 ** (Math.abs(daysBetween(eaten, day)) / HALF_LIFE_DAYS), 0);
-  const onWeekday = daysEaten.filter((eaten) => weekdayOf(eaten) === weekday);
-  return sum(daysEaten) + SAME_WEEKDAY_WEIGHT * sum(onWeekday);
+export function likelihood(daysAway: readonly number[]): number {
+  const sum = (distances: readonly number[]): number =>
+    distances.reduce((total, days) => total + 0.5 ** (Math.abs(days) / HALF_LIFE_DAYS), 0);
+  return sum(daysAway) + SAME_WEEKDAY_WEIGHT * sum(daysAway.filter((days) => days % 7 === 0));
 }
 
 /** Tells whether two helpings are of the same thing. A quick add is known by its name. */

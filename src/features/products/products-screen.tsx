@@ -8,7 +8,8 @@ import { TabPage } from '@/components/navigation/tab-page';
 import { useGo } from '@/components/navigation/use-go';
 import { useRead } from '@/components/store/use-read';
 import type { Product } from '@/domain/food/product';
-import { inNameOrder, matchingProducts } from '@/domain/products/catalogue';
+import { matchingProducts } from '@/domain/products/catalogue';
+import { inNameOrder } from '@/domain/text/name-order';
 import { loadProducts } from '@/store/products/product-queries';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
@@ -30,7 +31,7 @@ export function ProductsScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [regularOnly, setRegularOnly] = useState(false);
   const query = useDeferredValue(search);
-  const sorted = useMemo(() => inNameOrder(products ?? []), [products]);
+  const sorted = useMemo(() => inNameOrder(products ?? [], ({ food }) => food.name), [products]);
   const shown = useMemo(() => matchingProducts(sorted, query, regularOnly), [sorted, query, regularOnly]);
   const why = sorted.length === 0 ? 'empty' : regularOnly ? 'noRegulars' : 'noMatch';
   const isEmpty = products !== undefined && shown.length === 0;

@@ -12,7 +12,7 @@ import { useRead } from '@/components/store/use-read';
 import { partOf } from '@/domain/recipes/part';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { searchByName } from '@/domain/search/search-by-name';
-import { foldText } from '@/domain/text/fold';
+import { inNameOrder } from '@/domain/text/name-order';
 import { loadOpenBatches } from '@/store/recipes/batch-queries';
 import { loadRecipes } from '@/store/recipes/recipe-queries';
 import { Button } from '@/ui/button';
@@ -49,7 +49,7 @@ export function RecipesScreen(): ReactNode {
   const batches = useRead(loadOpenBatches);
   const [query, setQuery] = useState('');
   const found = useMemo(() => {
-    const byName = [...(recipes ?? [])].sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
+    const byName = inNameOrder(recipes ?? [], ({ name }) => name);
     return searchByName(byName, ({ name }) => name, query);
   }, [recipes, query]);
   return (

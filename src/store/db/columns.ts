@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import { uuidv7 } from 'uuidv7';
 
 /** SQLite has no booleans. */
@@ -17,4 +18,9 @@ export function inBatches<Row>(rows: readonly Row[], size: number = 500): Row[][
   return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
     rows.slice(index * size, (index + 1) * size),
   );
+}
+
+/** The right side of IN. It is one parameter however many ids there are, so the statement is prepared once. */
+export function idList(ids: readonly string[]): RawBuilder<string> {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 }

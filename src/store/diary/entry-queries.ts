@@ -1,6 +1,6 @@
 import type { DayKey, DayRange } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
-import { inBatches } from '../db/columns';
+import { idList } from '../db/columns';
 import type { Db } from '../db/store';
 import { entryOfRow } from './entry-rows';
 
@@ -22,12 +22,13 @@ export function loadDayEntries(db: Db, day: DayKey): Promise<Entry[]> {
 }
 
 export async function loadEntriesById(db: Db, ids: readonly string[]): Promise<Entry[]> {
-  const batches = await Promise.all(
-    inBatches(ids).map((batch) =>
-      db.selectFrom('entry').selectAll().where('id', 'in', batch).orderBy('id').execute(),
-    ),
-  );
-  return batches.flat().map(entryOfRow);
+  const rows = await db
+    .selectFrom('entry')
+    .selectAll()
+    .where('id', 'in', idList(ids))
+    .orderBy('id')
+    .execute();
+  return rows.map(entryOfRow);
 }
 
 export async function loadFirstEntryDay(db: Db): Promise<DayKey | null> {

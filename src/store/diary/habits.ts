@@ -14,18 +14,18 @@ const USUALS_PER_MEAL = 6;
 
 async function loadUsualIds(db: Db, day: DayKey, today: DayKey): Promise<string[]> {
   // An entry whose product was deleted still has its food copy, and is not offered again.
-  const { rows } = await sql<{ meal: Meal; latest: string; days: string }>`
-    SELECT meal, max(day || id) AS latest, group_concat(DISTINCT day) AS days
+  const { rows } = await sql<{ meal: Meal; latest: string; daysAway: string }>`
+    SELECT meal, max(day || id) AS latest, json_group_array(DISTINCT CAST(julianday(day) - julianday(${day}) AS INTEGER)) AS daysAway
     FROM (
       SELECT id, day, meal, coalesce(productId, recipeId, batchId, iif(food IS NULL, name, '')) AS thing
       FROM entry WHERE day <= ${today} AND planned = 0 ORDER BY day DESC LIMIT ${RECENT_ENTRIES}
     )
     WHERE thing != '' GROUP BY meal, thing`.execute(db);
   const ranked = rows
-    .map(({ meal, latest, days }) => ({
+    .map(({ meal, latest, daysAway }) => ({
       meal,
       id: latest.slice(day.length),
-      score: likelihood(days.split(',') as DayKey[], day),
+      score: likelihood(JSON.parse(daysAway) as number[]),
     }))
     .sort((a, b) => b.score - a.score || (a.id < b.id ? -1 : 1));
   return MEALS.flatMap((meal) => ranked.filter((usual) => usual.meal === meal).slice(0, USUALS_PER_MEAL)).map(

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DayKey } from '@/domain/days/day';
 import type { Db } from '../db/store';
 
@@ -19,13 +19,18 @@ export async function loadStreak(db: Db, today: DayKey): Promise<number> {
 }
 
 export async function loadBestStreak(db: Db, today: DayKey): Promise<number> {
-  // The days of one run all have the same distance between their date and their rank.
+  // It seeks from one logged day to the one before, so it takes no longer with more entries in a day.
+  const before = (day: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(SELECT day FROM entry WHERE day < ${day} AND planned = 0 ORDER BY day DESC LIMIT 1)`;
+  // The days of one run all have the same sum of their date and their rank.
   const { rows } = await sql<{ best: number | null }>`
-    SELECT max(days) AS best FROM (
-      SELECT count(*) AS days FROM (
-        SELECT julianday(day) - row_number() OVER (ORDER BY day) AS run
-        FROM (SELECT DISTINCT day FROM entry WHERE planned = 0 AND day <= ${today})
-      ) GROUP BY run
-    )`.execute(db);
+    WITH RECURSIVE logged(day, rank) AS (
+      SELECT ${before(sql`date(${today}, '+1 day')`)}, 0
+      UNION ALL
+      SELECT ${before(sql`logged.day`)}, rank + 1 FROM logged WHERE day IS NOT NULL
+    )
+    SELECT max(days) AS best FROM (SELECT count(day) AS days FROM logged GROUP BY julianday(day) + rank)`.execute(
+    db,
+  );
   return rows[0]?.best ?? 0;
 }

@@ -4,7 +4,7 @@ import { servingsIn } from '@/domain/recipes/batch';
 import type { Db } from '../db/store';
 import { loadProducts } from '../products/product-queries';
 import { loadOpenBatches } from '../recipes/batch-queries';
-import { loadStoredRecipes, recipesAtPrices } from '../recipes/recipe-queries';
+import { ingredientProductIds, loadStoredRecipes, recipesAtPrices } from '../recipes/recipe-queries';
 
 /** Batches with something left, oldest first. */
 export async function loadLeftovers(db: Db): Promise<OwnFood[]> {
@@ -22,20 +22,35 @@ export async function loadLeftovers(db: Db): Promise<OwnFood[]> {
     }));
 }
 
-/** Everything that this person can log, at today's prices. */
-export async function loadOwnFoods(db: Db): Promise<OwnFood[]> {
-  const [leftovers, products, recipes] = await Promise.all([
+/** Regulars first, then the last used, then the newest, as lists show them. */
+async function loadLikeliestProductIds(db: Db, limit: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('product')
+    .select('id')
+    .orderBy('isRegular', 'desc')
+    .orderBy('lastUsedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Everything that this person can log, at today's prices. With `mostProducts`, only the likeliest of the products. */
+export async function loadOwnFoods(db: Db, mostProducts?: number): Promise<OwnFood[]> {
+  const [leftovers, recipes, likeliest] = await Promise.all([
     loadLeftovers(db),
-    loadProducts(db),
     loadStoredRecipes(db),
+    mostProducts === undefined ? undefined : loadLikeliestProductIds(db, mostProducts),
   ]);
+  const priced = await loadProducts(db, likeliest && [...likeliest, ...ingredientProductIds(recipes)]);
+  const products = likeliest ? priced.filter(({ id }) => likeliest.includes(id)) : priced;
   return [
     ...leftovers,
     ...products.map((product) => {
       const { brand, photoFile, isRegular, lastUsedAt, builtInId, barcode } = product;
       return { ...productChoice(product), brand, photoFile, isRegular, lastUsedAt, builtInId, barcode };
     }),
-    ...recipesAtPrices(recipes, products).map(({ id, food, photoFile, lastUsedAt }): OwnFood => ({
+    ...recipesAtPrices(recipes, priced).map(({ id, food, photoFile, lastUsedAt }): OwnFood => ({
       origin: { kind: 'recipe', id },
       food,
       brand: null,

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { DayKey } from '@/domain/days/day';
 import type { CurrentPrice } from '@/domain/prices/price';
 import { soldAmount } from '@/domain/stock/as-sold';
+import { idList } from '../db/columns';
 import type { PriceRow } from '../db/schema/shopping';
 import type { Db } from '../db/store';
 import { conversionsOf, type ConversionColumns } from '../stock/conversions';
@@ -23,9 +24,7 @@ export async function loadCurrentPrices(
   productIds?: readonly string[],
   onDay: DayKey = END_OF_TIME,
 ): Promise<Map<string, CurrentPrice>> {
-  const only = productIds
-    ? sql`WHERE product.id IN (SELECT value FROM json_each(${JSON.stringify(productIds)}))`
-    : sql``;
+  const only = productIds ? sql`WHERE product.id IN ${idList(productIds)}` : sql``;
   const { rows } = await sql<LatestRow>`
     SELECT latest.id, productId, priceMinor, latest.packCount, latest.packMeasure, unit, pieceGramsMilli, densityMilli,
       CASE WHEN isOffer THEN ${candidatesOn(onDay)} END AS candidates

@@ -1,4 +1,5 @@
 import type { Product } from '@/domain/food/product';
+import { idList } from '../db/columns';
 import type { Db } from '../db/store';
 import { loadCurrentPrices } from '../prices/current-prices';
 import { productOfRow } from './product-rows';
@@ -10,7 +11,7 @@ export async function loadProducts(db: Db, ids?: readonly string[]): Promise<Pro
     db
       .selectFrom('product')
       .selectAll()
-      .$if(ids !== undefined, (query) => query.where('id', 'in', ids ?? []))
+      .$if(ids !== undefined, (query) => query.where('id', 'in', idList(ids ?? [])))
       .execute(),
     loadCurrentPrices(db, ids),
   ]);

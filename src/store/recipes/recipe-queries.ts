@@ -65,6 +65,10 @@ export async function loadStoredRecipes(db: Db, ids?: readonly string[]): Promis
   }));
 }
 
+export function ingredientProductIds(stored: readonly StoredRecipe[]): string[] {
+  return [...new Set(stored.flatMap(({ ingredients }) => sourceIds(ingredients, 'product')))];
+}
+
 export function recipesAtPrices(stored: readonly StoredRecipe[], products: readonly Product[]): Recipe[] {
   return priceRecipes(stored, new Map(products.map(({ id, food }) => [id, food])));
 }
@@ -73,8 +77,7 @@ export function recipesAtPrices(stored: readonly StoredRecipe[], products: reado
 export async function loadRecipes(db: Db, ids?: readonly string[]): Promise<Recipe[]> {
   if (ids?.length === 0) return [];
   const stored = await loadStoredRecipes(db, ids);
-  const productIds = new Set(stored.flatMap(({ ingredients }) => sourceIds(ingredients, 'product')));
-  const recipes = recipesAtPrices(stored, await loadProducts(db, [...productIds]));
+  const recipes = recipesAtPrices(stored, await loadProducts(db, ingredientProductIds(stored)));
   return ids ? recipes.filter(({ id }) => ids.includes(id)) : recipes;
 }
 

@@ -12,7 +12,7 @@ import {
   type ShoppingList,
   type Wanted,
 } from '@/domain/shopping/shopping-list';
-import { byName } from '@/domain/shopping/by-name';
+import { inNameOrder } from '@/domain/text/name-order';
 import type { ListItemRow } from '../db/schema/shopping';
 import type { Db } from '../db/store';
 import { loadEntries } from '../diary/entry-queries';
@@ -120,7 +120,7 @@ export async function loadShoppingList(db: Db, today: DayKey): Promise<StoredLis
     usualPrice: null,
     shopPrices: new Map(),
   }));
-  const wanted = [...ofProducts, ...ofText].sort(byName);
+  const wanted = inNameOrder([...ofProducts, ...ofText], ({ name }) => name);
   const [first, last] = [covered[0], covered.at(-1)];
   return {
     ...shoppingList(wanted, choices.shop),

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { DayRange } from '@/domain/days/day';
 import { minor, type Minor } from '@/domain/money/money';
 import type { Db } from '../db/store';
-import { loadPantry } from '../stock/pantry';
 import { loadTrips, type TripSummary } from './trip-queries';
 
 /** A sum of money, and how many things it leaves out for want of a price. */
@@ -17,8 +16,6 @@ export interface ShopMoney {
   readonly paid: MoneySum;
   /** Products only. A batch that was thrown away is counted with the batches. */
   readonly thrownAway: MoneySum;
-  /** At the end of the range. */
-  readonly atHome: MoneySum;
 }
 
 export function sumOfMoney(amounts: readonly (Minor | null)[]): MoneySum {
@@ -38,9 +35,8 @@ export function paidOn(trips: readonly TripSummary[]): MoneySum {
 /** Null for someone who has never recorded a purchase. */
 export async function loadShopMoney(db: Db, range: DayRange): Promise<ShopMoney | null> {
   if (!(await db.selectFrom('trip').select('id').limit(1).executeTakeFirst())) return null;
-  const [trips, pantry, thrown] = await Promise.all([
+  const [trips, thrown] = await Promise.all([
     loadTrips(db, range),
-    loadPantry(db, range.to),
     sql<{ costMinor: Minor | null }>`
       SELECT costMinor FROM stockCorrection
       WHERE kind = 'thrownAway' AND day BETWEEN ${range.from} AND ${range.to}`.execute(db),
@@ -49,6 +45,5 @@ export async function loadShopMoney(db: Db, range: DayRange): Promise<ShopMoney 
     trips: trips.length,
     paid: paidOn(trips),
     thrownAway: sumOfMoney(thrown.rows.map(({ costMinor }) => costMinor)),
-    atHome: sumOfMoney(pantry.map(({ worthMinor }) => worthMinor)),
   };
 }

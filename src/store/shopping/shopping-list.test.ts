@@ -22,6 +22,7 @@ import {
   tickLine,
 } from './list-commands';
 import { loadShoppingList } from './list-queries';
+import { loadWorthAtHome } from '../trends/paid-and-eaten';
 import { loadShopMoney } from './shop-money';
 import { deleteTrip, restoreTrip, saveTrip } from './trip-commands';
 import { loadTrip, loadTrips } from './trip-queries';
@@ -235,7 +236,10 @@ describe('trips', () => {
       trips: 2,
       paid: { totalMinor: 3240, unpriced: 0 },
       thrownAway: { totalMinor: 30, unpriced: 0 },
-      atHome: { totalMinor: 150, unpriced: 0 },
+    });
+    expect(await store.read((db) => loadWorthAtHome(db, JANUARY.to))).toEqual({
+      totalMinor: 150,
+      unpriced: 0,
     });
   });
 

@@ -2,8 +2,8 @@ import type { Milli } from '@/domain/amounts/quantity';
 import type { DayKey } from '@/domain/days/day';
 import type { Product } from '@/domain/food/product';
 import type { Minor } from '@/domain/money/money';
-import { byName } from '@/domain/shopping/by-name';
 import { worthOf } from '@/domain/stock/worth';
+import { inNameOrder } from '@/domain/text/name-order';
 import type { Db } from '../db/store';
 import { loadCurrentPrices } from '../prices/current-prices';
 import { loadProducts } from '../products/product-queries';
@@ -24,12 +24,10 @@ export async function loadPantry(db: Db, onDay?: DayKey): Promise<PantryItem[]> 
     loadProducts(db, ids),
     onDay && loadCurrentPrices(db, ids, onDay),
   ]);
-  return products
-    .sort((a, b) => byName(a.food, b.food))
-    .flatMap((product) => {
-      const amountMilli = stock.get(product.id);
-      if (amountMilli === undefined) return [];
-      const price = pricesThen ? (pricesThen.get(product.id) ?? { priceMinor: null }) : {};
-      return { product, amountMilli, worthMinor: worthOf({ ...product.food, ...price }, amountMilli) };
-    });
+  return inNameOrder(products, ({ food }) => food.name).flatMap((product) => {
+    const amountMilli = stock.get(product.id);
+    if (amountMilli === undefined) return [];
+    const price = pricesThen ? (pricesThen.get(product.id) ?? { priceMinor: null }) : {};
+    return { product, amountMilli, worthMinor: worthOf({ ...product.food, ...price }, amountMilli) };
+  });
 }

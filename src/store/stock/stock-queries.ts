@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Milli } from '@/domain/amounts/quantity';
 import type { DayKey } from '@/domain/days/day';
 import { stockAfter } from '@/domain/stock/stock';
+import { idList } from '../db/columns';
 import type { Db } from '../db/store';
 import { conversionsOf, type ConversionColumns } from './conversions';
 import { END_OF_TIME, historyUntil, readHistory } from './stock-events';
@@ -12,9 +13,7 @@ export async function loadStock(
   productIds?: readonly string[],
   onDay: DayKey = END_OF_TIME,
 ): Promise<Map<string, Milli>> {
-  const only = productIds
-    ? sql`AND id IN (SELECT value FROM json_each(${JSON.stringify(productIds)}))`
-    : sql``;
+  const only = productIds ? sql`AND id IN ${idList(productIds)}` : sql``;
   // Nothing matters from before the last "this much left", or else from before the first trip.
   const { rows } = await sql<ConversionColumns & { id: string; history: string }>`
     WITH wanted AS MATERIALIZED (
