@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { Quantity } from '@/domain/amounts/quantity';
 import { parseFoodQuery } from '@/domain/diary/food-query';
 import { canLog } from '@/domain/diary/logged-quantity';
@@ -50,7 +51,16 @@ const NO_BUILT_IN = { generic: [], branded: [] };
 
 /** One search over the user's foods and the built-in ones. With nothing typed it lists the user's own. */
 export function FoodPicker(props: FoodPickerProps): ReactNode {
-  const { filter, onOpen, onQuickPick, onCreate, savedMeals, autoFocus = true } = props;
+  const {
+    filter,
+    onOpen,
+    onQuickPick,
+    onCreate,
+    savedMeals,
+    hideFigures,
+    quickLabel,
+    autoFocus = true,
+  } = props;
   const { t } = useTranslation();
   const { format, measureSystem } = usePreferences();
   const field = useRef<Focusable>(null);
@@ -81,12 +91,12 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
     [query, foods, listed, meals, builtIn],
   );
 
-  function open(row: PickerRow): void {
+  const open = useLatestCallback((row: PickerRow): void => {
     if (row.kind === 'meal') savedMeals?.onOpen(row.meal);
     else onOpen(row.choice, row.typed);
-  }
+  });
 
-  function quickPick(row: PickerRow): void {
+  const quickPick = useLatestCallback((row: PickerRow): void => {
     if (row.kind === 'meal') return savedMeals?.onQuickPick(row.meal);
     const quantity = row.typed ?? row.choice.food.serving;
     // The sheet can say what is wrong with an amount, where a guess would log the wrong one.
@@ -96,7 +106,21 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
       setText('');
       field.current?.focus();
     }
-  }
+  });
+
+  const plus = onQuickPick && quickPick;
+  const renderRow = useCallback(
+    (row: PickerRow) => (
+      <PickerRowView
+        row={row}
+        hideFigures={hideFigures}
+        quickLabel={quickLabel}
+        onOpen={open}
+        onQuickPick={plus}
+      />
+    ),
+    [hideFigures, quickLabel, open, plus],
+  );
 
   const [first] = rows;
   const isSettled = isComplete && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
@@ -131,7 +155,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
         autoFocus={autoFocus}
         keypad="search"
         label={t('diary.searchFoods')}
-        placeholder={t(props.hideFigures ? 'diary.searchFoods' : 'diary.picker.placeholder')}
+        placeholder={t(hideFigures ? 'diary.searchFoods' : 'diary.picker.placeholder')}
         value={text}
         onChangeText={(typed) => {
           enterWaits.current = false;
@@ -145,15 +169,7 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
         items={rows}
         resetKey={query.words}
         keyOf={({ key }) => key}
-        renderItem={(row) => (
-          <PickerRowView
-            row={row}
-            hideFigures={props.hideFigures}
-            quickLabel={props.quickLabel}
-            onOpen={open}
-            onQuickPick={onQuickPick && quickPick}
-          />
-        )}
+        renderItem={renderRow}
         header={props.createLabel && create ? create : undefined}
         footer={
           <>

@@ -1,5 +1,6 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { helpingOf } from '@/domain/diary/entry';
 import { totalsOf } from '@/domain/diary/totals';
@@ -25,7 +26,7 @@ interface Props {
 
 const styles = StyleSheet.create({ heading: { paddingTop: space.sm } });
 
-export function PickerRowView({ row, hideFigures, quickLabel, onOpen, onQuickPick }: Props): ReactNode {
+function RowView({ row, hideFigures, quickLabel, onOpen, onQuickPick }: Props): ReactNode {
   const { t, format } = usePreferences();
   const name = row.kind === 'meal' ? row.meal.name : row.choice.food.name;
 
@@ -79,3 +80,6 @@ export function PickerRowView({ row, hideFigures, quickLabel, onOpen, onQuickPic
     </>
   );
 }
+
+// Each read and each keystroke makes its rows anew, and most of them say what they said before.
+export const PickerRowView = memo(RowView, (before, after) => replaceEqualDeep(before, after) === before);

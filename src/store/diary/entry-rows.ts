@@ -7,7 +7,7 @@ import { foodColumns, foodOfColumns } from '../foods/food-copy';
 
 type SourceColumns = Pick<HelpingColumns, 'productId' | 'recipeId' | 'batchId'>;
 
-export function sourceOfColumns({ productId, recipeId, batchId }: SourceColumns): FoodRef | null {
+function sourceOfColumns({ productId, recipeId, batchId }: SourceColumns): FoodRef | null {
   if (productId !== null) return { kind: 'product', id: productId };
   if (batchId !== null) return { kind: 'batch', id: batchId };
   return recipeId === null ? null : { kind: 'recipe', id: recipeId };
