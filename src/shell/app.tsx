@@ -4,11 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { PreferencesProvider } from '@/components/format/use-format';
+import { PreferencesProvider, usePreferences } from '@/components/format/use-format';
 import { ServicesContext } from '@/components/store/services';
 import { ReadProvider } from '@/components/store/use-read';
 import { TodayProvider } from '@/components/store/use-today';
-import { ReadTodayAhead } from '@/features/day/use-day';
 import { ThemeProvider } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 import { BackgroundWork } from './background-work';
@@ -16,16 +15,19 @@ import { CrashScreen } from './crash-screen';
 import { Navigator } from './navigation/navigator';
 import { StartupGate } from './startup/startup-gate';
 
+function OnceOpen(): ReactNode {
+  return !usePreferences().areGuessed && <BackgroundWork />;
+}
+
 function OpenDiary(): ReactNode {
   return (
     <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}>
       <ReadProvider>
         <TodayProvider>
-          <ReadTodayAhead />
           <PreferencesProvider>
             <ToastProvider>
               <Navigator />
-              <BackgroundWork />
+              <OnceOpen />
             </ToastProvider>
           </PreferencesProvider>
         </TodayProvider>

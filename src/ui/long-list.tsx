@@ -62,7 +62,7 @@ export function LongList<Item>({
       tabIndex={textOnly ? 0 : undefined}
       keyExtractor={keyOf}
       estimatedItemSize={52}
-      drawDistance={400}
+      drawDistance={250}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { loadSettings } from '@/store/settings/settings';
 import { useRead } from '../store/use-read';
@@ -10,9 +10,11 @@ const PreferencesContext = createContext<Preferences | null>(null);
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const settings = useRead(loadSettings);
   const [preferences, setPreferences] = useState<Preferences | null>(null);
+  const applying = useRef(Promise.resolve());
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    if (settings) applyPreferences(settings).then(setPreferences, showBoundary);
+    // One after another, so that a language that loads slowly never overtakes a later choice.
+    applying.current = applying.current.then(() => applyPreferences(settings)).then(setPreferences, showBoundary);
   }, [settings, showBoundary]);
   return preferences && <PreferencesContext value={preferences}>{children}</PreferencesContext>;
 }

@@ -1,15 +1,14 @@
 import { useEffect } from 'react';
+import { usePreferences } from '@/components/format/use-format';
 import { useRead, useReadAhead } from '@/components/store/use-read';
-import { useToday } from '@/components/store/use-today';
 import type { TargetHistory } from '@/domain/budget/targets';
 import { addDays, type DayKey } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
 import type { Habits } from '@/domain/suggestions/suggestions';
 import type { Db } from '@/store/db/store';
-import { loadDayEntries, loadFirstEntryDay } from '@/store/diary/entry-queries';
+import { loadDayEntries } from '@/store/diary/entry-queries';
 import { loadHabits } from '@/store/diary/habits';
 import { loadStreak } from '@/store/diary/streaks';
-import { loadSettings } from '@/store/settings/settings';
 import { loadTargets } from '@/store/settings/targets';
 
 export interface DayView {
@@ -27,21 +26,8 @@ async function loadDay(db: Db, day: DayKey): Promise<Pick<DayView, 'day' | 'entr
   return { day, entries: await loadDayEntries(db, day) };
 }
 
-/** Starts the reads of the first screen together, before the navigation mounts. */
-export function ReadTodayAhead(): null {
-  const today = useToday();
-  const readAhead = useReadAhead();
-  useEffect(() => {
-    readAhead(loadSettings);
-    readAhead(loadDay, today);
-    readAhead(loadTargets);
-    readAhead(loadStreak, today);
-    readAhead(loadFirstEntryDay);
-  }, [today, readAhead]);
-  return null;
-}
-
 export function useDay(day: DayKey, today: DayKey): DayView | undefined {
+  const { areGuessed } = usePreferences();
   const loaded = useRead(loadDay, day);
   const targets = useRead(loadTargets);
   const streak = useRead(loadStreak, today);
@@ -59,6 +45,6 @@ export function useDay(day: DayKey, today: DayKey): DayView | undefined {
     return () => clearTimeout(timer);
   }, [day, today, loaded, readAhead]);
 
-  if (!loaded || !targets || streak === undefined) return undefined;
+  if (areGuessed || !loaded || !targets || streak === undefined) return undefined;
   return { ...loaded, targets, streak, habits: habits?.day === loaded.day ? habits : undefined };
 }

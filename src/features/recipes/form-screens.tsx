@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useRead } from '@/components/store/use-read';
 import { loadRecipe } from '@/store/recipes/recipe-queries';
-import { BackToRecipes } from './back-to-recipes';
+import { GoToToday } from '@/components/navigation/go-to-today';
 import { RecipeForm } from './recipe-form';
 
 export function NewRecipeScreen({ route }: ScreenProps<'NewRecipe'>): ReactNode {
@@ -15,6 +15,6 @@ export function EditRecipeScreen({ route }: ScreenProps<'EditRecipe'>): ReactNod
   return recipe ? (
     <RecipeForm key={recipe.id} recipe={recipe} savedProductId={route.params.savedProductId} />
   ) : (
-    <BackToRecipes />
+    <GoToToday />
   );
 }

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/components/format/use-format';
 import type { ScreenProps } from '@/components/navigation/routes';
+import { GoToToday } from '@/components/navigation/go-to-today';
 import { StackPage } from '@/components/navigation/stack-page';
 import { useGo } from '@/components/navigation/use-go';
 import { LogSheet } from '@/components/quantity/log-sheet';
@@ -92,6 +93,8 @@ function RecipePage({ recipe }: { recipe: Recipe }): ReactNode {
 
 export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactNode {
   const recipe = useRead(loadRecipe, route.params.id);
+  const [wasFound, setFound] = useState(false);
+  if (recipe && !wasFound) setFound(true);
   if (recipe === undefined) return null;
-  return recipe ? <RecipePage recipe={recipe} /> : <BackToRecipes />;
+  return recipe ? <RecipePage recipe={recipe} /> : wasFound ? <BackToRecipes /> : <GoToToday />;
 }

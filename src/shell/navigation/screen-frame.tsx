@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { usePreferences } from '@/components/format/use-format';
 import { useGo } from '@/components/navigation/use-go';
 import { InSightContext } from '@/components/store/use-read';
 import { CrashScreen } from '../crash-screen';
@@ -10,6 +11,7 @@ import { CrashScreen } from '../crash-screen';
 export function ScreenFrame({ name, children }: { name: string; children: ReactNode }): ReactNode {
   const go = useGo();
   const client = useQueryClient();
+  const { areGuessed } = usePreferences();
   // Day stays current beneath Add Entry, so that its totals are right the moment it is uncovered.
   const isInSight = useIsFocused() || name === 'Day';
   return (
@@ -25,7 +27,7 @@ export function ScreenFrame({ name, children }: { name: string; children: ReactN
         />
       )}
     >
-      <InSightContext value={isInSight}>{children}</InSightContext>
+      <InSightContext value={isInSight}>{(name === 'Day' || !areGuessed) && children}</InSightContext>
     </ErrorBoundary>
   );
 }

@@ -3,6 +3,8 @@ import { systemClock as clock } from '@/platform/clock';
 import { claimDevice } from '@/platform/device';
 import { deviceCurrency } from '@/platform/locale';
 import { openDiary } from '@/store/db/open';
+import { pendingStore } from '@/store/db/pending-store';
+import type { Store } from '@/store/db/store';
 import type { Device } from '@/store/ports';
 
 export type Startup =
@@ -32,7 +34,10 @@ export function startDiary(show: (startup: Startup) => void): () => void {
     const broken = (cause: string | null): void =>
       report({ state: 'broken', cause, device, reopen: () => void open(device, false) });
     const onDamaged = (error: Error): void => void close().then(() => broken(error.message));
-    report({ state: 'opening' });
+    // The app's frame is drawn while SQLite starts. If the diary does not open, a notice takes its place.
+    let onOpened: (store: Store) => void = () => {};
+    const store = pendingStore(new Promise((resolve) => (onOpened = resolve)));
+    report({ state: 'open', services: { store, clock, device, photos: device.photos } });
     try {
       const opening = await openDiary({
         device,
@@ -43,7 +48,7 @@ export function startDiary(show: (startup: Startup) => void): () => void {
       if (opening.outcome === 'newer') return report({ state: 'newer' });
       if (opening.outcome === 'missing') return broken(null);
       close = () => Promise.allSettled([opening.close()]);
-      report({ state: 'open', services: { store: opening.store, clock, device, photos: device.photos } });
+      onOpened(opening.store);
     } catch (error) {
       const [listing] = await Promise.allSettled([device.databases.list()]);
       if (listing.status === 'fulfilled') broken(causeOf(error));
