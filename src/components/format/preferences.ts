@@ -41,5 +41,14 @@ export async function applyPreferences(stored: Settings | undefined): Promise<Pr
   });
   // A count in a sentence is written like every other number: by the device's locale, whatever the language.
   i18n.services.formatter?.add('number', (value: number) => format.number(value, 3));
-  return { settings, areGuessed: stored === undefined, format, t, language, locale: tag, measureSystem: measureSystemOf(region), firstWeekday };
+  return {
+    settings,
+    areGuessed: stored === undefined,
+    format,
+    t,
+    language,
+    locale: tag,
+    measureSystem: measureSystemOf(region),
+    firstWeekday,
+  };
 }

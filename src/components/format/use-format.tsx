@@ -14,7 +14,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     // One after another, so that a language that loads slowly never overtakes a later choice.
-    applying.current = applying.current.then(() => applyPreferences(settings)).then(setPreferences, showBoundary);
+    applying.current = applying.current
+      .then(() => applyPreferences(settings))
+      .then(setPreferences, showBoundary);
   }, [settings, showBoundary]);
   return preferences && <PreferencesContext value={preferences}>{children}</PreferencesContext>;
 }
