@@ -41,6 +41,10 @@ export interface FieldProps extends InputProps {
   readonly ref?: Ref<Focusable>;
 }
 
+interface Selectable {
+  select(): void;
+}
+
 const KEYPADS = {
   text: {},
   search: { inputMode: 'search', autoCorrect: false, autoCapitalize: 'none' },
@@ -85,6 +89,8 @@ export function Field({
   large,
   grow,
   autoFocus,
+  selectTextOnFocus,
+  onFocus,
   ref,
   ...input
 }: FieldProps): ReactNode {
@@ -124,6 +130,12 @@ export function Field({
           error={Boolean(error)}
           {...KEYPADS[keypad]}
           {...input}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+          onFocus={(event) => {
+            // React Native Web selects from a timer, which on a busy page fires after the first key and eats it.
+            if (selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as Selectable).select();
+            onFocus?.(event);
+          }}
           maxFontSizeMultiplier={maxScale}
           style={[
             large && styles.large,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShort } from './room';
@@ -14,6 +14,8 @@ export interface ScreenProps {
   readonly scroll?: boolean;
   /** For content with no control in it, so that a keyboard can still scroll it. */
   readonly textOnly?: boolean;
+  /** The content goes back to its top when this changes, as a day's does. */
+  readonly resetKey?: string;
   /** The tab bar keeps clear of the home bar, so the screen above it need not. */
   readonly aboveTabBar?: boolean;
   /** Floats over the bottom of the content. */
@@ -41,6 +43,7 @@ export function Screen({
   footer,
   scroll = true,
   textOnly,
+  resetKey,
   aboveTabBar,
   overlay,
   children,
@@ -48,6 +51,12 @@ export function Screen({
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isShort = useIsShort();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isScrolled = useRef(false);
+  useLayoutEffect(() => {
+    // Scrolling makes a browser lay the page out at once, so it is left out where it would change nothing.
+    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -73,6 +82,11 @@ export function Screen({
         <View style={styles.grow}>
           {scroll ? (
             <ScrollView
+              ref={scroller}
+              scrollEventThrottle={100}
+              onScroll={({ nativeEvent }) => {
+                isScrolled.current = nativeEvent.contentOffset.y > 0;
+              }}
               tabIndex={textOnly ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content, styles.scrolled]}

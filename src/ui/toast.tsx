@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { rescueFocus } from '@/platform/focus';
 import { afterReadingTime } from '@/platform/reading-time';
+import { useIsShort } from './room';
 import { Tap } from './tap';
 import { LARGE_TEXT_MAX_SCALE, Text } from './text';
 import { makeStyles } from './theme';
@@ -73,11 +74,18 @@ export function ToastOutlet(): ReactNode {
   const toast = use(ToastContext);
   const show = useToast();
   const action = toast?.action;
+  const isShort = useIsShort();
   return (
     <View role="status" aria-live="polite" style={styles.outlet}>
       {toast && (
         <View style={styles.toast}>
-          <Text variant="label" tone="onBar" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.text}>
+          <Text
+            variant="label"
+            tone="onBar"
+            numberOfLines={isShort && action ? 2 : undefined}
+            maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+            style={styles.text}
+          >
             {toast.text}
           </Text>
           {action && (

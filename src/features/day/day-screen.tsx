@@ -118,6 +118,7 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
   return (
     <Page
       aboveTabBar
+      resetKey={view?.day}
       header={
         <DayHeader
           day={day}
