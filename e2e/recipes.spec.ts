@@ -34,7 +34,9 @@ test('a nine-ingredient chili is typed in one go, cooked, eaten and thrown away'
   await enter('Name', 'Chili');
   await enter('Portions', '6');
   for (const [name, , , amount] of CHILI) {
-    await enter('Search foods', `${name} ${amount}g`);
+    // One is given its amount in the sheet, which must leave the search ready for the next.
+    await enter('Search foods', name === 'Garlic' ? name : `${name} ${amount}g`);
+    if (name === 'Garlic') await enter('Quantity', `${amount}`);
     await expect(page.getByText(`Added ${amount} g ${name}`)).toBeVisible();
   }
   await button(page, 'Done').click();

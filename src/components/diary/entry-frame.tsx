@@ -23,7 +23,8 @@ interface Props {
   /** Hands over the entry as its fields have it, unless one of them is wrong. */
   readonly collect: (onValid: (edited: Entry) => void) => void;
   readonly onClose: () => void;
-  readonly children: (submit: () => void) => ReactNode;
+  /** `keepEdits` saves what has been changed so far, ahead of a step that works on the stored entry. */
+  readonly children: (submit: () => void, keepEdits: (next: () => void) => void) => ReactNode;
 }
 
 /** What Edit Entry has for every kind of entry: its meal, the eating-out flag, copying, Save and Delete. */
@@ -33,6 +34,7 @@ export function EntryFrame({ entry, subtitle, collect, onClose, children }: Prop
   const { save, error } = useSave();
   const [meal, setMeal] = useState(entry.meal);
   const [eatingOut, setEatingOut] = useState(entry.eatingOut);
+  const [stored, setStored] = useState(entry);
   const [isCopying, setCopying] = useState(false);
   const name = nameOf(entry, t);
 
@@ -45,6 +47,19 @@ export function EntryFrame({ entry, subtitle, collect, onClose, children }: Prop
     collect((edited) =>
       finish(t('diary.changed', { name }), (tx) => updateEntry(tx, { ...edited, meal, eatingOut })),
     );
+  const keepEdits = (next: () => void): void =>
+    collect((figures) => {
+      const edited = { ...figures, meal, eatingOut };
+      if (JSON.stringify(edited) === JSON.stringify(stored)) return next();
+      save(
+        (tx) => updateEntry(tx, edited),
+        (change) => {
+          setStored(edited);
+          entryToast(t('diary.changed', { name }), change);
+          next();
+        },
+      );
+    });
   const remove = (): void => finish(t('diary.deleted', { name }), (tx) => deleteEntries(tx, [entry.id]));
 
   return (
@@ -62,18 +77,18 @@ export function EntryFrame({ entry, subtitle, collect, onClose, children }: Prop
         </>
       }
     >
-      {children(submit)}
+      {children(submit, keepEdits)}
       <Column gap="none">
         <MealChoices value={meal} onChange={setMeal} />
         <SwitchRow label={t('diary.eatingOut')} value={eatingOut} onChange={setEatingOut} />
         <ListRow
           title={t('diary.copy.open')}
           value={<Icon shape={Copy} tone="quiet" />}
-          onPress={() => setCopying(true)}
+          onPress={() => keepEdits(() => setCopying(true))}
         />
       </Column>
       {isCopying && (
-        <CopySheet title={name} entries={[entry]} onClose={() => setCopying(false)} onDone={onClose} />
+        <CopySheet title={name} entries={[stored]} onClose={() => setCopying(false)} onDone={onClose} />
       )}
     </Sheet>
   );

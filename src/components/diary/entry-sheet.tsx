@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withQuantity } from '@/domain/diary/edited-entry';
 import { foodToRecompute, recomputed, withPriceOf, type Entry } from '@/domain/diary/entry';
-import { lacksPrice } from '@/domain/diary/totals';
 import type { Food, FoodRef } from '@/domain/food/food';
 import type { Db } from '@/store/db/store';
 import { loadCurrentFoods } from '@/store/foods/current-foods';
@@ -18,6 +17,7 @@ import { useFormat } from '../format/use-format';
 import { PriceSheet } from '../prices/price-sheet';
 import { QuantityFields } from '../quantity/quantity-fields';
 import { useQuantityDraft } from '../quantity/use-quantity-draft';
+import { BatchPriceOffer } from '../recipes/batch-price-offer';
 import { useRead } from '../store/use-read';
 import { EntryFrame } from './entry-frame';
 import { FiguresFields, useFiguresDraft } from './figures-fields';
@@ -47,8 +47,7 @@ function FoodEntry({
   const [isPricing, setPricing] = useState(false);
 
   const repriced = recomputed(entry, withPriceOf(logged, food));
-  const canTakePrice =
-    lacksPrice(entry) && repriced.costMinor !== null && repriced.costMinor !== entry.costMinor;
+  const canTakePrice = repriced.costMinor !== null && repriced.costMinor !== entry.costMinor;
   const edit = draft.quantity && withQuantity(takesPrice ? repriced : entry, draft.quantity, current);
   const shown = edit && ((keepsPrice && edit.atLoggedPrice) || edit.edited);
   const costOf = ({ costMinor }: Entry): string => (costMinor === null ? UNKNOWN : format.money(costMinor));
@@ -60,7 +59,7 @@ function FoodEntry({
       collect={(onValid) => draft.submit(() => shown && onValid(shown))}
       onClose={onClose}
     >
-      {(submit) => (
+      {(submit, keepEdits) => (
         <>
           <QuantityFields draft={draft} helping={shown} onSubmit={submit} />
           {edit?.atLoggedPrice && (
@@ -78,7 +77,7 @@ function FoodEntry({
               />
             </Column>
           )}
-          {canTakePrice && !isPricing && (
+          {canTakePrice && !edit?.atLoggedPrice && !isPricing && (
             <SwitchRow
               label={t('diary.quantity.useTodaysPrice')}
               value={takesPrice}
@@ -90,10 +89,15 @@ function FoodEntry({
               kind="tonal"
               icon={TagIcon}
               label={t('diary.quantity.addPrice')}
-              onPress={() => setPricing(true)}
+              onPress={() => keepEdits(() => setPricing(true))}
             />
           )}
-          {isPricing && product && <PriceSheet product={product} entry={entry} onClose={onClose} />}
+          {entry.source?.kind === 'batch' && (
+            <BatchPriceOffer batchId={entry.source.id} first={keepEdits} onDone={onClose} />
+          )}
+          {isPricing && product && (
+            <PriceSheet product={product} entry={entry} onClose={() => setPricing(false)} onSaved={onClose} />
+          )}
         </>
       )}
     </EntryFrame>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Entry } from '@/domain/diary/entry';
 import type { Product } from '@/domain/food/product';
 import type { Price } from '@/domain/prices/price';
-import { priceDraft, problemOf, readPriceDraft } from '@/domain/prices/price-draft';
+import { looksTooSmall, priceDraft, problemOf, readPriceDraft } from '@/domain/prices/price-draft';
 import { parseShopName } from '@/domain/shopping/shop-name';
 import type { Tx } from '@/store/db/store';
 import { addPrice, undoAddPrice } from '@/store/prices/add-price';
@@ -17,7 +17,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { packPriceText } from '../format/food-text';
 import { dotted } from '../format/formatter';
-import { useFormat } from '../format/use-format';
+import { usePreferences } from '../format/use-format';
 import { MendOffers } from '../products/mend-offers';
 import { useToday } from '../store/use-today';
 import { useSave, useUndoToast } from '../store/use-write';
@@ -32,12 +32,20 @@ interface Props {
   /** The unpriced entry that the price is typed for. It is priced along with it. */
   readonly entry?: Entry;
   readonly onClose: () => void;
+  /** Called in place of `onClose` once the price is saved. */
+  readonly onSaved?: () => void;
 }
 
 /** Typing a price and pressing Enter is all it takes. The rest is optional. */
-export function PriceSheet({ product, price: recorded, entry, onClose }: Props): ReactNode {
+export function PriceSheet({
+  product,
+  price: recorded,
+  entry,
+  onClose,
+  onSaved = onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { format, measureSystem } = usePreferences();
   const today = useToday();
   const { save, error } = useSave();
   const undoToast = useUndoToast();
@@ -51,12 +59,18 @@ export function PriceSheet({ product, price: recorded, entry, onClose }: Props):
   const [tried, setTried] = useState(false);
   const [mending, setMending] = useState(false);
   const { price, pack } = readPriceDraft(draft, format);
+  const tinyPack =
+    food.pack === null && pack.ok && looksTooSmall(pack.value, measureSystem)
+      ? format.quantity(pack.value)
+      : null;
+  const [queriedPack, setQueriedPack] = useState<string | null>(null);
   const onTrip = Boolean(recorded?.tripId);
 
   function submit(): void {
     setTried(true);
     const shop = parseShopName(shopName);
     if (!price.ok || !pack.ok || !shop.ok) return;
+    if (tinyPack !== null && tinyPack !== queriedPack) return setQueriedPack(tinyPack);
     const kind = onlySeen ? 'seen' : 'typed';
     const typed = {
       priceMinor: price.value,
@@ -68,7 +82,7 @@ export function PriceSheet({ product, price: recorded, entry, onClose }: Props):
     } as const;
     const saved = (undo: (tx: Tx) => Promise<void>): void => {
       if (food.priceMinor === null && !onlySeen) setMending(true);
-      else onClose();
+      else onSaved();
       undoToast(t('shopping.price.saved', { price: format.money(price.value) }), undo);
     };
     if (recorded) {
@@ -106,6 +120,9 @@ export function PriceSheet({ product, price: recorded, entry, onClose }: Props):
   const footer = (
     <>
       <Notice tone="danger" text={error} />
+      {tinyPack !== null && tinyPack === queriedPack && (
+        <Notice tone="warning" text={t('shopping.price.tinyPack', { amount: tinyPack })} />
+      )}
       <Row>
         {recorded && <Button kind="danger" label={t('common.delete')} onPress={() => remove(recorded.id)} />}
         <Button grow label={t('common.save')} onPress={submit} />
@@ -138,7 +155,7 @@ export function PriceSheet({ product, price: recorded, entry, onClose }: Props):
           <DayChip value={day} onChange={setDay} />
         </ShopChoice>
       )}
-      {mending && <MendOffers productId={product.id} mends={['price']} onDone={onClose} />}
+      {mending && <MendOffers productId={product.id} mends={['price']} onDone={onSaved} />}
     </Sheet>
   );
 }

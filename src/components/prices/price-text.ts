@@ -8,7 +8,7 @@ import type { PriceTag } from '@/domain/prices/price';
 import { comparisonMeasure, unitPrice, type ShrunkPack } from '@/domain/prices/price-insights';
 import type { Formatter } from '../format/formatter';
 
-/** Says how a food is sold, where that is not how it is logged: what swells is sold dry, what shrinks raw. */
+/** Says how a food is sold, where that is not how it is logged: what swells is sold dry, what shrinks raw or undrained. */
 export function soldAs({ yieldMilli }: Pick<Food, 'yieldMilli'>): 'dry' | 'raw' | null {
   if (yieldMilli === undefined || yieldMilli === 1000) return null;
   return yieldMilli > 1000 ? 'dry' : 'raw';

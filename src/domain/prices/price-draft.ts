@@ -1,9 +1,10 @@
-import { countField, parseCount } from '../amounts/count';
-import type { StandardMeasure } from '../amounts/measures';
+import { countField, countRatio, parseCount } from '../amounts/count';
+import type { MeasureSystem, StandardMeasure } from '../amounts/measures';
 import type { Quantity } from '../amounts/quantity';
 import { moneyField, parseMoney, type Currency, type Minor } from '../money/money';
 import type { NumberMarks, NumberProblem } from '../numbers/decimal';
 import { accept, type Parsed } from '../numbers/parsed';
+import { exceeds, ratio } from '../numbers/ratio';
 import { MAX_PACK_COUNT } from '../products/draft-sizes';
 
 export interface AmountDraft<Kind = StandardMeasure> {
@@ -61,4 +62,13 @@ export function readPriceDraft(draft: PriceDraft, { marks, currency }: Notation)
 
 export function problemOf(parsed: Parsed<unknown, NumberProblem>): NumberProblem | null {
   return parsed.ok ? null : parsed.problem;
+}
+
+/** Up to thirty eggs, and in the United States up to the 128 fl oz of a gallon. */
+const MOST_IN_ANOTHER_MEASURE: Record<MeasureSystem, number> = { metric: 30, us: 128 };
+
+/** A size that was probably meant in pieces, kilos or ounces: 5 g of bananas makes one cost 18.41. */
+export function looksTooSmall({ count, measure }: Quantity<StandardMeasure>, system: MeasureSystem): boolean {
+  const isSmallMeasure = measure === 'g' || measure === 'ml';
+  return isSmallMeasure && !exceeds(countRatio(count), ratio(MOST_IN_ANOTHER_MEASURE[system]));
 }

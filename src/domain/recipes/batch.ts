@@ -2,7 +2,7 @@ import { countRatio } from '../amounts/count';
 import { milli, milliRatio, quantityOf, type Milli, type Quantity } from '../amounts/quantity';
 import type { DayKey } from '../days/day';
 import { amountOf } from '../food/amount';
-import { exactCost } from '../food/cost';
+import { exactCost, exactCostOf } from '../food/cost';
 import type { Food, FoodChoice, FoodRef } from '../food/food';
 import { roundToMinor, type Minor } from '../money/money';
 import { approximate, over, ratio } from '../numbers/ratio';
@@ -54,4 +54,19 @@ export function batchChoice({ id, food }: Batch): FoodChoice<FoodRef> {
 export function costOfPart(food: Food, amountMilli: Milli): Minor | null {
   const cost = exactCost(food, milliRatio(amountMilli));
   return cost && roundToMinor(cost);
+}
+
+export function potCost(food: Food): Minor | null {
+  const cost = exactCostOf(food, quantityOf(1, 'package'));
+  return cost && roundToMinor(cost);
+}
+
+/** A cooked pot that lacked prices, at its recipe's cost now. Null where it lacked none, or none has come. */
+export function withFullerPrice(cooked: Food, recipe: Food): Food | null {
+  const [then, now] = [potCost(cooked), potCost(recipe)];
+  if (now === null || (then !== null && !cooked.priceIsPartial)) return null;
+  if (recipe.priceIsPartial && then !== null && now <= then) return null;
+  // The price is for the whole pot, so it holds even if the recipe's yield has changed since.
+  const { priceMinor, priceDivisor, priceIsPartial } = recipe;
+  return { ...cooked, priceMinor, priceDivisor, priceIsPartial };
 }

@@ -56,7 +56,7 @@ export function NewProductScreen({ route: { params = {} } }: ScreenProps<'NewPro
   }
   const code = parseCode(barcode);
   const notice = found ? (
-    <Notice text={t('products.form.found')} />
+    <Notice text={t(initial.packCount === '' ? 'products.form.foundWithoutSize' : 'products.form.found')} />
   ) : (
     <Notice text={t('products.form.offline')}>
       <Text variant="note">{t('products.form.notListed', { digits: barcode })}</Text>

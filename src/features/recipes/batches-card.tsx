@@ -5,6 +5,7 @@ import { CostLabel } from '@/components/diary/cost-label';
 import { useEntryAct } from '@/components/diary/use-entry-change';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
+import { BatchPriceOffer } from '@/components/recipes/batch-price-offer';
 import { useToday } from '@/components/store/use-today';
 import { batchChoice, nextHelpingOf, type Batch } from '@/domain/recipes/batch';
 import { partOf } from '@/domain/recipes/part';
@@ -58,11 +59,16 @@ export function BatchesCard({ batches }: { batches: readonly Batch[] }): ReactNo
   const [openId, setOpenId] = useState<string | null>(null);
   const open = batches.find(({ id }) => id === openId);
   return (
-    <Card rows title={t('recipes.batch.title')}>
-      {batches.map((batch) => (
-        <BatchRow key={batch.id} batch={batch} onOpen={() => setOpenId(batch.id)} />
+    <>
+      <Card rows title={t('recipes.batch.title')}>
+        {batches.map((batch) => (
+          <BatchRow key={batch.id} batch={batch} onOpen={() => setOpenId(batch.id)} />
+        ))}
+        {open && <BatchSheet batch={open} onClose={() => setOpenId(null)} />}
+      </Card>
+      {batches.map(({ id }) => (
+        <BatchPriceOffer key={id} batchId={id} />
       ))}
-      {open && <BatchSheet batch={open} onClose={() => setOpenId(null)} />}
-    </Card>
+    </>
   );
 }

@@ -32,6 +32,8 @@ export function IngredientPicker({ recipeId, pot, onAdd, onTakeBack, onClose }: 
   const recipes = useRead(loadStoredRecipes);
   const [opened, setOpened] = useState<{ choice: FoodChoice; typed: Quantity | null } | null>(null);
   const [last, setLast] = useState<IngredientChoice | null>(null);
+  // An amount given in the sheet starts a fresh picker, so that the next name is not typed onto the last.
+  const [round, setRound] = useState(0);
   const cyclic = useMemo(
     () => (recipeId === null ? new Set() : recipesContaining(recipeId, recipes ?? [])),
     [recipeId, recipes],
@@ -45,6 +47,7 @@ export function IngredientPicker({ recipeId, pot, onAdd, onTakeBack, onClose }: 
     const ingredient = { origin, food, quantity };
     onAdd(ingredient);
     setLast(ingredient);
+    if (opened) setRound(round + 1);
     setOpened(null);
   }
 
@@ -79,6 +82,7 @@ export function IngredientPicker({ recipeId, pot, onAdd, onTakeBack, onClose }: 
     >
       {recipes && (
         <FoodPicker
+          key={round}
           filter={canBeIngredient}
           onOpen={(choice, typed) => setOpened({ choice, typed })}
           onQuickPick={add}

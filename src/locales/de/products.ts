@@ -22,6 +22,7 @@ export const products = {
       'Der Barcode {{digits}} steht nicht in der Liste der App. Gib das Produkt einmal ein, dann ist er bekannt.',
     scanMistyped: 'Prüfe zuerst die Ziffern, denn die Prüfziffer passt nicht.',
     found: 'Gefunden. Gib den Preis jetzt oder später an.',
+    foundWithoutSize: 'Gefunden. Gib Packungsgröße und Preis jetzt oder später an.',
     brand: 'Marke',
     optional: 'Optional',
     barcode: 'Barcode',

@@ -121,7 +121,7 @@ export const diary = {
     measure: 'Measure',
     wholePot: 'whole pot',
     cannotConvert:
-      '{{name}} cannot be measured as {{quantity}} yet. Its product needs a piece weight or a density for that.',
+      '{{name}} cannot be measured as {{quantity}} yet. Choose another measure, or add this one to the product under More options.',
     leaves: 'Leaves {{amount}} for the day',
     goesOver: 'Takes the day over budget by {{amount}}',
     addPrice: 'Add price',

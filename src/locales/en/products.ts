@@ -21,6 +21,7 @@ export const products = {
       'The code {{digits}} is not in the built-in list. Enter it once, and it is known from then on.',
     scanMistyped: 'Check its digits first, since they do not add up.',
     found: 'Found it. Add the price now or later.',
+    foundWithoutSize: 'Found it. Add the package size and its price now or later.',
     brand: 'Brand',
     optional: 'Optional',
     barcode: 'Barcode',

@@ -44,6 +44,8 @@ export const recipes = {
     finish: 'Mark as finished',
     throwAway: 'Throw the rest away',
     worth: 'What is left cost {{cost}} to make.',
+    pricesSince: '{{name}} was cooked while prices were missing. At today’s prices the pot costs {{cost}}.',
+    takePrices: 'Use this cost',
     finished: 'Finished {{name}}',
     thrownAway: 'Threw away {{name}}',
     finishedWithPlans: 'Finished {{name}} and took it off your plan',

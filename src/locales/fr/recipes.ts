@@ -44,6 +44,9 @@ export const recipes = {
     finish: 'Marquer comme fini',
     throwAway: 'Jeter le reste',
     worth: 'Ce qu’il reste a coûté {{cost}}.',
+    pricesSince:
+      'Il manquait des prix quand vous avez cuisiné {{name}}. Aux prix du jour, le plat entier coûte {{cost}}.',
+    takePrices: 'Utiliser ce coût',
     finished: 'Fini : {{name}}',
     thrownAway: 'Jeté : {{name}}',
     finishedWithPlans: 'Fini et retiré du planning : {{name}}',
