@@ -117,7 +117,7 @@ export const diary = {
     measure: 'Einheit',
     wholePot: 'ganzer Topf',
     cannotConvert:
-      '{{name}} lässt sich noch nicht als {{quantity}} abmessen. Wähle ein anderes Maß oder ergänze dieses im Produkt unter „Weitere Optionen“.',
+      '{{name}} lässt sich noch nicht als {{quantity}} abmessen. Wähle eine andere Einheit oder ergänze diese beim Produkt unter „Weitere Optionen“.',
     leaves: 'Für den Tag bleiben {{amount}}',
     goesOver: 'Damit liegt der Tag {{amount}} über dem Budget',
     addPrice: 'Preis angeben',

@@ -44,9 +44,8 @@ export const recipes = {
     finish: 'Als aufgegessen markieren',
     throwAway: 'Rest wegwerfen',
     worth: 'Der Rest hat {{cost}} gekostet.',
-    pricesSince:
-      'Beim Kochen von {{name}} fehlten noch Preise. Zu heutigen Preisen kostet der Topf {{cost}}.',
-    takePrices: 'Diese Kosten übernehmen',
+    pricesSince: 'Als {{name}} gekocht wurde, fehlten Preise. Zu heutigen Preisen kostet der Topf {{cost}}.',
+    takePrices: 'Kosten übernehmen',
     finished: '{{name}} aufgegessen',
     thrownAway: '{{name}} weggeworfen',
     finishedWithPlans: '{{name}} aufgegessen und aus dem Plan genommen',

@@ -1,7 +1,7 @@
 export const shopping = {
   amountIn: 'Einheit für „{{field}}“',
   dry: 'Trocken, wie verkauft',
-  raw: 'Vor dem Garen oder Abtropfen',
+  raw: 'Vor dem Kochen oder Abtropfen',
   dryAmount: '{{amount}} trocken',
   rawAmount: '{{amount}} wie verkauft',
   noPriceFor: 'Kein Preis für {{names}}',
@@ -26,7 +26,7 @@ export const shopping = {
     typedOfferNote: 'Es gilt für eine Packung. Danach gilt wieder der normale Preis.',
     seen: 'Nur gesehen',
     seenNote: 'Er dient nur dem Vergleich von Läden und ändert keine Kosten.',
-    tinyPack: 'Nur {{amount}}? Wähle ein anderes Maß oder speichere noch einmal, wenn es stimmt.',
+    tinyPack: 'Nur {{amount}}? Wähle eine andere Einheit oder speichere erneut, wenn das stimmt.',
     paidOnTrip: 'Bei einem Einkauf bezahlt, dessen Summe diesem Preis folgt.',
     saved: 'Preis gespeichert: {{price}}',
     deleted: 'Preis gelöscht',

@@ -121,7 +121,7 @@ export const diary = {
     measure: 'Medida',
     wholePot: 'olla entera',
     cannotConvert:
-      '{{name}} aún no se puede medir como {{quantity}}. Elige otra medida o añade esta en las opciones del producto.',
+      '{{name}} aún no se puede medir como {{quantity}}. Elige otra medida o añade esta al producto en «Más opciones».',
     leaves: 'Quedarán {{amount}} para el día',
     goesOver: 'El día superará el presupuesto en {{amount}}',
     addPrice: 'Añadir precio',

@@ -22,7 +22,7 @@ export const products = {
       'El código {{digits}} no está en la lista de la app. Introduce el producto una vez y se reconocerá en adelante.',
     scanMistyped: 'Revisa antes sus dígitos, porque no cuadran.',
     found: 'Encontrado. Añade el precio ahora o más tarde.',
-    foundWithoutSize: 'Encontrado. Añade el tamaño del paquete y su precio ahora o más tarde.',
+    foundWithoutSize: 'Encontrado. Añade el tamaño y el precio del paquete ahora o más tarde.',
     brand: 'Marca',
     optional: 'Opcional',
     barcode: 'Código de barras',

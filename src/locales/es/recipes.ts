@@ -45,7 +45,8 @@ export const recipes = {
     finish: 'Marcar como terminado',
     throwAway: 'Tirar el resto',
     worth: 'Lo que queda costó {{cost}}.',
-    pricesSince: 'Faltaban precios cuando cocinaste {{name}}. A precios de hoy, la olla cuesta {{cost}}.',
+    pricesSince:
+      'Faltaban precios cuando cocinaste {{name}}. Con los precios de hoy, la olla cuesta {{cost}}.',
     takePrices: 'Usar este coste',
     finished: 'Terminado: {{name}}',
     thrownAway: 'Tirado: {{name}}',

@@ -117,7 +117,7 @@ export const diary = {
     measure: 'Unité',
     wholePot: 'plat entier',
     cannotConvert:
-      'Impossible pour l’instant de mesurer {{quantity}} pour {{name}}. Choisissez une autre mesure, ou ajoutez celle-ci dans les options du produit.',
+      'Impossible pour l’instant de mesurer {{quantity}} pour {{name}}. Choisissez une autre unité, ou ajoutez celle-ci au produit dans « Plus d’options ».',
     leaves: 'Il restera {{amount}} pour la journée',
     goesOver: 'Le budget du jour sera dépassé de {{amount}}',
     addPrice: 'Ajouter un prix',

@@ -22,7 +22,7 @@ export const products = {
       'Le code {{digits}} n’est pas dans la liste de l’app. Saisissez le produit une fois, et il sera reconnu ensuite.',
     scanMistyped: 'Vérifiez d’abord ses chiffres, car la clé de contrôle est fausse.',
     found: 'Trouvé. Ajoutez le prix maintenant ou plus tard.',
-    foundWithoutSize: 'Trouvé. Ajoutez la taille du paquet et son prix maintenant ou plus tard.',
+    foundWithoutSize: 'Trouvé. Ajoutez la taille et le prix du paquet maintenant ou plus tard.',
     brand: 'Marque',
     optional: 'Facultatif',
     barcode: 'Code-barres',

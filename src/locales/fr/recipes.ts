@@ -45,7 +45,7 @@ export const recipes = {
     throwAway: 'Jeter le reste',
     worth: 'Ce qu’il reste a coûté {{cost}}.',
     pricesSince:
-      'Il manquait des prix quand vous avez cuisiné {{name}}. Aux prix du jour, le plat entier coûte {{cost}}.',
+      'Il manquait des prix quand vous avez cuisiné {{name}}. Aux prix du jour, le plat coûte {{cost}}.',
     takePrices: 'Utiliser ce coût',
     finished: 'Fini : {{name}}',
     thrownAway: 'Jeté : {{name}}',
