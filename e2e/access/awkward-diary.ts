@@ -7,7 +7,7 @@ import { seedDiary } from '@test/support/seeded-diary';
 import { buy } from '@test/support/shopping';
 
 /** As long as a name may be, with nowhere to break it. */
-export const longName = (start) => start.padEnd(80, 'abcdefghij');
+const longName = (start) => start.padEnd(80, 'abcdefghij');
 
 const HIGHEST_PRICE = 9_999_999;
 
