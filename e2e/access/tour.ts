@@ -97,7 +97,7 @@ export const TOURS = {
       path: '/products/:unpricedId/prices',
       shows: 'No prices yet',
       dialogs: {
-        'mend-offers': [press('Add a price'), type('Price', '2'), press('Save'), until('Leave as logged')],
+        'mend-offers': [press('Add price'), type('Price', '2'), press('Save'), until('Leave as logged')],
       },
     },
     Recipes: { path: '/recipes', shows: 'Stew' },
