@@ -1,7 +1,9 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import * as filePicker from '@/platform/file-picker';
 import { setBudget } from '@/store/settings/targets';
 import { androidHomeScreen } from '@test/support/android-widget';
+import { backupOf, deviceDiary } from '@test/support/device-diary';
 import { appGroup } from '@test/support/expo-widgets-module';
 import { addProduct, grams, logProduct } from '@test/support/foods';
 import { renderIosLayout, textsOf } from '@test/support/ios-widget';
@@ -91,6 +93,21 @@ test('follows the budget, the currency and erasing, and Settings shows a live pr
   await press('Erase everything');
   await expectWidgets('$0.00', 'No budget set', '0 kcal');
   expect(JSON.stringify(appGroup.timeline)).not.toMatch(/1\.20|525/);
+});
+
+test('is published after a restore', async () => {
+  const other = await deviceDiary();
+  await seedEaten(other);
+  const bytes = await backupOf(other);
+  await other.device.dispose();
+  jest
+    .spyOn(filePicker, 'pickFile')
+    .mockResolvedValue({ name: 'diary.zip', sizeBytes: bytes.length, read: async () => bytes });
+  await renderApp({ link: 'foodcost://settings/data' });
+  await expectWidgets('$0.00', 'No budget set', '0 kcal');
+  await press('Choose file');
+  await press('Restore');
+  await expectWidgets(...PASTA_EATEN);
 });
 
 test('is published again on return to the foreground, for the day that it then is', async () => {

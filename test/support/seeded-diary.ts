@@ -150,7 +150,10 @@ export function seedDiary(
       const { helping } = pot;
       pot.left -= 1;
       const spoils = pot.left === 1 && random() < 0.2;
-      if (spoils) await endBatch(on(day, '21'), helping.source.id, 'thrownAway');
+      if (spoils) {
+        await endBatch(on(day, '21'), helping.source.id, 'thrownAway');
+        diary.cookings.at(-1).thrownAwayOn = day;
+      }
       if (spoils || pot.left === 0) pot = null;
       return helping;
     }
