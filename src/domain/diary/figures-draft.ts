@@ -2,6 +2,7 @@ import { moneyField, parseMoney, type Currency } from '../money/money';
 import { numberField, orBlank, parseNumber, type NumberMarks, type NumberProblem } from '../numbers/decimal';
 import { accept, type Parsed } from '../numbers/parsed';
 import {
+  editableEnergy,
   fromKcal,
   NUTRIENTS,
   perNutrient,
@@ -37,7 +38,7 @@ export function figureTexts(
   { name, costMinor, nutrients }: Figures,
   { marks, currency, energyUnit }: Notation,
 ): FigureTexts {
-  const kcal = nutrients.kcal === null ? null : fromKcal(nutrients.kcal, energyUnit);
+  const kcal = nutrients.kcal === null ? null : editableEnergy(nutrients.kcal, energyUnit);
   return {
     name,
     cost: moneyField(costMinor, marks, currency),

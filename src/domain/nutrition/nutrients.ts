@@ -37,3 +37,14 @@ export function fromKcal(kcal: number, unit: EnergyUnit): number {
 export function kcalOfMacros(protein: number, carbs: number, fat: number): number {
   return 4 * protein + 4 * carbs + 9 * fat;
 }
+
+function endsAfter(decimals: number, value: number): boolean {
+  return Number(value.toFixed(decimals)) === Number(value.toFixed(8));
+}
+
+/** For a field. Kilojoules that were typed come back as they were, and converted ones are whole, as on a label. */
+export function editableEnergy(kcal: number, unit: EnergyUnit): number {
+  const energy = fromKcal(kcal, unit);
+  const wasConverted = unit === 'kJ' && (endsAfter(1, kcal) || !endsAfter(3, energy));
+  return wasConverted ? Math.round(energy) : energy;
+}

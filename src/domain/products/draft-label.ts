@@ -5,6 +5,7 @@ import { nutrientBasis, type Food } from '../food/food';
 import { numberField, orBlank, parseNumber, type NumberMarks } from '../numbers/decimal';
 import { approximate } from '../numbers/ratio';
 import {
+  editableEnergy,
   fromKcal,
   perNutrient,
   scaleNutrients,
@@ -39,7 +40,7 @@ export function withLabelText(draft: ProductDraft, marks: NumberMarks): ProductD
   const amount = labelAmount(draft, readSizes(draft, marks, problems), untouched.unit);
   if (amount === null || (draft.labelBasis === 'serving' && problems.servingCount)) return draft;
   const { kcal, ...macros } = scaleNutrients(untouched.nutrients, amount, nutrientBasis(untouched.unit));
-  const label = { ...macros, kcal: kcal && fromKcal(kcal, draft.labelEnergy) };
+  const label = { ...macros, kcal: kcal && editableEnergy(kcal, draft.labelEnergy) };
   return { ...draft, ...perNutrient((nutrient) => numberField(label[nutrient], marks)) };
 }
 

@@ -106,7 +106,7 @@ describe('the label', () => {
   test('typed figures stay as typed when the terms change, and stored ones are restated', () => {
     const terms = { servingCount: '40', labelBasis: 'serving', labelEnergy: 'kJ' };
     expect(pasta({ kcal: '350' }, terms).kcal).toBe('350');
-    expect(edited(reopened(), terms)).toMatchObject({ kcal: '585.76', protein: '4.8' });
+    expect(edited(reopened(), terms)).toMatchObject({ kcal: '586', protein: '4.8' });
     expect(foodOf(edited(reopened(), terms)).nutrients).toEqual(testFood().nutrients);
   });
 
@@ -204,7 +204,7 @@ test('a hit fills only what came back, in the chosen energy unit, and saves unto
   const draft = draftOfLookup(hit, 'kJ', DE);
   expect(draft).toMatchObject({
     barcode: '4006381333931',
-    kcal: '209,2',
+    kcal: '209',
     protein: '',
     price: '',
     servingCount: '',
