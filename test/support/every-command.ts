@@ -18,6 +18,7 @@ import { adoptFood, setRegular } from '@/store/products/product-commands';
 import { loadProduct } from '@/store/products/product-queries';
 import { saveProduct } from '@/store/products/save-product';
 import { cookBatch, endBatch, reopenBatch, uncookBatch } from '@/store/recipes/batch-commands';
+import { priceBatch, undoPriceBatch } from '@/store/recipes/batch-pricing';
 import { deleteRecipe, saveRecipe } from '@/store/recipes/recipe-commands';
 import { changeCurrency } from '@/store/settings/currency-change';
 import { updateSettings } from '@/store/settings/settings';
@@ -105,6 +106,11 @@ export async function runEveryCommand(
   const batch = { kind: 'batch', id: await run(cookBatch, bake.id) };
   await run(entries.logFood, lunch(addDays(today, 1)), await choice(batch), portions(1));
   await run(entries.logFood, lunch(today), await choice(bake), portions(1));
+  const pot = (await choice(batch)).food;
+  await run(
+    undoPriceBatch,
+    await run(priceBatch, { id: batch.id, cooked: pot, priced: { ...pot, priceMinor: 2 * pot.priceMinor } }),
+  );
   await run(reopenBatch, batch.id, await run(endBatch, batch.id, 'thrownAway'));
   await run(deleteRecipe, feast);
   await run(planHelpings, [{ ...logged.after[0], meal: 'dinner' }]);

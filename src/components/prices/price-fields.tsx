@@ -27,6 +27,8 @@ interface Props {
   readonly problems: PriceProblems;
   readonly onSubmit: () => void;
   readonly autoFocus: boolean;
+  /** The price and the package size alone, for someone who has never met shops or offers. */
+  readonly plain?: boolean;
   /** More chips, after "Offer". */
   readonly children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function PriceFields({
   problems,
   onSubmit,
   autoFocus,
+  plain,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -72,7 +75,7 @@ export function PriceFields({
         onChangeText={(text) => onChange({ ...draft, price: text })}
         onSubmitEditing={sizeIsNext ? () => sizeField.current?.focus() : onSubmit}
       />
-      {product && size !== 'known' && (
+      {product && (plain || size !== 'known') && (
         <ShelfAmountField
           ref={sizeField}
           autoFocus={size === 'changing'}
@@ -84,7 +87,7 @@ export function PriceFields({
           onSubmitEditing={onSubmit}
         />
       )}
-      {product && (
+      {product && !plain && (
         <Row wrap>
           {size === 'known' && (
             <Chip icon={Scaling} label={t('shopping.price.changeSize')} onPress={() => setSize('changing')} />

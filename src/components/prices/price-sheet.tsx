@@ -133,6 +133,7 @@ export function PriceSheet({
     <Sheet title={food.name} subtitle={subtitle ?? undefined} onClose={onClose} footer={footer}>
       <PriceFields
         autoFocus
+        plain={entry !== undefined}
         product={product}
         draft={draft}
         onChange={setDraft}
@@ -150,7 +151,7 @@ export function PriceSheet({
         )}
       </PriceFields>
       {note && <Text variant="note">{note}</Text>}
-      {!onTrip && (
+      {!onTrip && !entry && (
         <ShopChoice value={shopName} onChange={setShopName} onSubmit={submit}>
           <DayChip value={day} onChange={setDay} />
         </ShopChoice>

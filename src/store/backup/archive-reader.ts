@@ -14,6 +14,9 @@ import { isInstant, isListOf, isRecordOf, isShaped, isText, isWhole } from './va
 /** Each unpacking walks the archive's whole index, so small files are unpacked several at a time. */
 const BYTES_AT_A_TIME = 8e6;
 
+/** Packing a backup again can add files of the system's own, which this leaves out. */
+const OWN_FILE = /^(?:tables\/\w+\/\d+\.json|photos\/[\w-]+\.jpg)$/;
+
 export interface Archive {
   readonly manifest: Manifest;
   /** Visits the manifest's files under a folder in its order, each checked against its CRC. */
@@ -94,6 +97,13 @@ export function readArchive(bytes: Uint8Array, latestVersion: number = MIGRATION
 
   sizeOf(MANIFEST);
   const manifest = manifestOf(jsonOf(MANIFEST, unpack([MANIFEST])(MANIFEST)), latestVersion);
+
+  // Nothing vouches for the manifest itself, and a name that is garbled there would drop its rows unseen.
+  const unlisted = [...sizes.keys()]
+    .filter((path) => path.startsWith(root))
+    .map((path) => path.slice(root.length))
+    .find((name) => OWN_FILE.test(name) && !Object.hasOwn(manifest.files, name));
+  if (unlisted !== undefined) throw new BackupError('damaged', MANIFEST);
 
   function groupsIn(folder: string): string[][] {
     const groups: string[][] = [];

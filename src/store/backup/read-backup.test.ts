@@ -99,6 +99,12 @@ test('an archive that claims to unpack past the limit is refused before anything
   }
 });
 
+test('a file name that is garbled in the manifest is refused, and does not drop its rows', async () => {
+  const files = unzipSync(bytes);
+  const garbled = strFromU8(files[MANIFEST]).replace('tables/budget/', 'tables/budgeu/');
+  expect(await outcomeOf(zipSync({ ...files, [MANIFEST]: strToU8(garbled) }))).toBe(`damaged ${MANIFEST}`);
+});
+
 test('a flipped bit is refused, or changes no row', async () => {
   await fc.assert(
     fc.asyncProperty(fc.noBias(fc.nat(bytes.length - 1)), fc.nat(7), async (index, bit) => {
