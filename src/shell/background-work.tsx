@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWidgetPublishing } from '@/components/widgets/use-widget-publishing';
 import { keepAppOffline } from '@/platform/offline';
 import { useToast } from '@/ui/toast';
+import { usePreloadedScreens } from './navigation/preload';
 
 /** Long enough for the first screen to have the network and the processor to itself. */
 const OFFLINE_DELAY_MS = 2000;
@@ -12,6 +13,7 @@ export function BackgroundWork(): null {
   const { t } = useTranslation();
   const toast = useToast();
   useWidgetPublishing();
+  usePreloadedScreens();
   const offerUpdate = useEffectEvent((restart: () => void) =>
     toast({ text: t('phone.update.ready'), action: { label: t('phone.update.restart'), onPress: restart } }),
   );

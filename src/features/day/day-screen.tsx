@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupReminder } from '@/components/backup/backup-reminder';
 import { useBrowsableDays, useLinkedDay } from '@/components/diary/use-browsable-days';
@@ -26,6 +26,9 @@ import { WaitingPlan } from './waiting-plan';
 
 export const DaySheet = lazyPart(async () => (await import('./day-sheet')).DaySheet);
 
+/** More than a phone shows at once. */
+const FIRST_ROWS = 14;
+
 interface ContentProps {
   readonly view: DayView;
   readonly today: DayKey;
@@ -42,6 +45,12 @@ function DayContent({
   const { t } = useTranslation();
   const counted = countedOn(entries, today);
   const waiting = entries.filter((entry) => !counted.includes(entry));
+  // A long day paints its first screenful at once, and the rest in a render that a tap can interrupt.
+  const isNewDay = useDeferredValue<DayKey | null>(day, null) !== day;
+  const rowsAbove = (meal: Meal): number =>
+    entries.filter((entry) => MEALS.indexOf(entry.meal) < MEALS.indexOf(meal)).length;
+  const mostRows = (meal: Meal): number | undefined =>
+    isNewDay && entries.length > FIRST_ROWS ? Math.max(0, FIRST_ROWS - rowsAbove(meal)) : undefined;
   const askBudget = (): void => onSheet({ kind: 'budget' });
   const openEntry = useCallback((entry: Entry) => onSheet({ kind: 'entry', entry }), [onSheet]);
   const openMeal = useCallback(
@@ -67,6 +76,7 @@ function DayContent({
           today={today}
           meal={meal}
           dayEntries={entries}
+          mostRows={mostRows(meal)}
           habits={habits}
           onAdd={onAdd}
           onOptions={openMeal}

@@ -28,6 +28,7 @@ interface Props {
   readonly today: DayKey;
   readonly meal: Meal;
   readonly dayEntries: readonly Entry[];
+  readonly mostRows?: number;
   readonly habits: Habits | undefined;
   readonly onAdd: (meal: Meal) => void;
   readonly onOptions: (meal: Meal) => void;
@@ -45,6 +46,7 @@ export const MealCard = memo(function MealCard({
   today,
   meal,
   dayEntries,
+  mostRows,
   habits,
   onAdd,
   onOptions,
@@ -101,7 +103,7 @@ export const MealCard = memo(function MealCard({
         <IconButton tonal icon={Plus} label={t(`diary.addTo.${meal}`)} onPress={() => onAdd(meal)} />
       </Row>
       {/* Keyed by place, so that a step to another day rewrites the rows instead of building them anew. */}
-      {entries.map((entry, place) => (
+      {entries.slice(0, mostRows).map((entry, place) => (
         <EntryRow key={place} entry={entry} onOpen={onEntry} />
       ))}
       {waiting > 1 && (

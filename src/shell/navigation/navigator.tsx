@@ -8,7 +8,6 @@ import { useReducedMotion } from '@/ui/reduced-motion';
 import { useColors, useScheme } from '@/ui/theme';
 import { SECTION_ROUTES, STACK_ROUTES } from '../routes/all';
 import { linking } from './linking';
-import { usePreloadedScreens } from './preload';
 import { ScreenFrame } from './screen-frame';
 import { TabBar } from './tab-bar';
 
@@ -43,7 +42,6 @@ function Tabs(): ReactNode {
 export function Navigator(): ReactNode {
   const { t } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  usePreloadedScreens();
   const isMotionReduced = useReducedMotion();
   const { ground } = useColors();
   const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: ground } }), [base, ground]);

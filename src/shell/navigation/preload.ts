@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { usePreferences } from '@/components/format/use-format';
 import { DaySheet } from '@/features/day/day-screen';
 import { ROUTES } from '../routes/all';
 
@@ -9,9 +8,7 @@ const BETWEEN_SCREENS_MS = 40;
 
 /** Once the first screen is up, loads the code of the others one by one, those for logging first. */
 export function usePreloadedScreens(): void {
-  const { areGuessed } = usePreferences();
   useEffect(() => {
-    if (areGuessed) return undefined;
     const waiting = [DaySheet, ...ROUTES.map(({ screen }) => screen)];
     const loadNext = (): void => {
       // After a failure, each screen loads when it is opened, and says so if it cannot.
@@ -28,5 +25,5 @@ export function usePreloadedScreens(): void {
       waiting.length = 0;
       clearTimeout(timer);
     };
-  }, [areGuessed]);
+  }, []);
 }
