@@ -1,28 +1,11 @@
 import { importCsv } from './support/csv';
 import { button, entry, field, logFood, startAt } from './support/diary';
+import { person } from './support/person';
 import { expect, test } from './support/test';
 
 const PRODUCTS = `name,package size,unit,price,kcal,barcode
 Rolled oats,1000,g,3.50,367,4006381333931
 Eggs,12,pc,3.00,72,`;
-
-/** A tap, a typed value and Enter are one action each. Typing goes to whichever field has taken the focus. */
-function person(page) {
-  const counted = (action) => async (target) => {
-    await action(target);
-    someone.actions++;
-  };
-  const someone = {
-    actions: 0,
-    tap: counted((target) => target.click()),
-    enter: counted(() => page.keyboard.press('Enter')),
-    type: counted(async ([name, text]) => {
-      await expect(field(page, name)).toBeFocused();
-      await page.keyboard.type(text);
-    }),
-  };
-  return someone;
-}
 
 async function expectStored(page, meal, rows) {
   const entries = page.getByTestId(`meal-${meal}`).getByTestId('entry');

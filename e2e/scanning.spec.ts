@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { button, entry, field } from './support/diary';
 import { barcodeFrame, blankFrame, cameraShowing, writeFrame } from './support/fake-camera';
+import { person } from './support/person';
 import { createProduct, fillProduct, pressSave } from './support/products';
 import { expect, test } from './support/test';
 
@@ -26,14 +27,19 @@ async function typeCode(page, digits) {
   await page.keyboard.press('Enter');
 }
 
-test('4. Known barcode', async ({ page }) => {
+test('4. Known barcode, logged with its own amount in 3 actions', async ({ page }) => {
   await createProduct(page, { barcode: '4006381333931' });
   await page.goto('/');
-  await scan(page, 'EAN-13', '4006381333931');
-  await expect(field(sheetOf(page, 'Pasta'), 'Quantity')).toBeFocused();
-  await page.keyboard.type('150');
-  await page.keyboard.press('Enter');
+  writeFrame(video, barcodeFrame('EAN-13', '4006381333931'));
+  const someone = person(page);
+  await someone.tap(button(page, 'Scan'));
+  await expect(sheetOf(page, 'Pasta')).toBeVisible();
+  await someone.type(['Quantity', '150']);
+  await someone.enter();
   await expect(entry(page, 'Pasta')).toContainText('$1.20');
+  expect(someone.actions).toBe(3);
+  await page.reload();
+  await expect(entry(page, 'Pasta')).toHaveText('Pasta150 g · 525 kcal$1.20');
 });
 
 test.describe('installed', () => {
