@@ -7,7 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import type { Db } from '@/store/db/store';
+import type { Db, Store } from '@/store/db/store';
 import { useServices } from './services';
 
 type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
@@ -44,9 +44,18 @@ export function ReadProvider({ children }: { children: ReactNode }): ReactNode {
 
 const queryIds = new Map<unknown, number>();
 
-function keyOf(query: unknown, args: unknown[]): unknown[] {
+/** A read's place in the cache, and how to fill it. */
+function cachedRead<Args extends unknown[], Result>(
+  store: Store,
+  query: Query<Args, Result>,
+  args: Args,
+): { queryKey: unknown[]; queryFn: () => Promise<{ result: Result }> } {
   if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
-  return [queryIds.get(query), ...args];
+  return {
+    queryKey: [queryIds.get(query), ...args],
+    // The cache takes undefined for a mistake.
+    queryFn: async () => ({ result: await store.read((db) => query(db, ...args)) }),
+  };
 }
 
 /**
@@ -60,9 +69,7 @@ export function useRead<Args extends unknown[], Result>(
 ): Result | undefined {
   const { store } = useServices();
   return useQuery({
-    queryKey: keyOf(query, args),
-    // The cache takes undefined for a mistake.
-    queryFn: async () => ({ result: await store.read((db) => query(db, ...args)) }),
+    ...cachedRead(store, query, args),
     placeholderData: keepPreviousData,
     subscribed: use(InSightContext),
     throwOnError: true,
@@ -78,10 +85,7 @@ export function useReadAhead(): <Args extends unknown[], Result>(
   const client = useQueryClient();
   return useCallback(
     (query, ...args) => {
-      void client.prefetchQuery({
-        queryKey: keyOf(query, args),
-        queryFn: async () => ({ result: await store.read((db) => query(db, ...args)) }),
-      });
+      void client.prefetchQuery(cachedRead(store, query, args));
     },
     [store, client],
   );
