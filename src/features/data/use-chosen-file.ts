@@ -54,7 +54,7 @@ export function useChosenFile(): ChosenFile {
         await onProgress(1);
         setChosen({ kind: 'preview', preview });
       } catch (error) {
-        await device.databases.remove(incoming.name);
+        await store.alone(() => device.databases.remove(incoming.name));
         throw error;
       }
     });

@@ -64,10 +64,10 @@ export async function restore(
   onProgress: OnProgress,
 ): Promise<Copy> {
   const { databases } = device;
-  await incoming.addPhotos(between(0, 0.4, onProgress));
   const path = await databases.pathOf(incoming.name);
-  // Queued together, so that no save can come between the copy and the swap.
+  // Queued together, so that no save or sweep can come between the photos, the copy and the swap.
   const saving = store.alone(async (sql) => {
+    await incoming.addPhotos(between(0, 0.4, onProgress));
     await detach(sql);
     return saveCopy(sql, databases, 'restore', clock.now());
   });

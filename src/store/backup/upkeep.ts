@@ -1,15 +1,15 @@
 import { localDayOf } from '@/domain/days/day';
-import { numberOf, statementsOn } from '../db/catalog';
+import { numberOf } from '../db/catalog';
 import { isIncoming, listCopies, saveCopy, withDatabase } from '../db/copies';
 import type { Store } from '../db/store';
-import type { Clock, Device } from '../ports';
+import type { Clock, Device, Sql } from '../ports';
 import { photoNamesOf } from './photo-names';
 
 /** Removes those of the named photos that neither the diary nor a copy of it refers to. */
-export async function removeOrphanPhotos(store: Store, device: Device, names: string[]): Promise<void> {
+async function removeOrphanPhotos(diary: Sql, device: Device, names: string[]): Promise<void> {
   const orphans = new Set(names);
   const spare = (used: string[]): void => used.forEach((name) => orphans.delete(name));
-  spare(await store.read((db) => photoNamesOf(statementsOn(db))));
+  spare(await photoNamesOf(diary));
   for (const { name } of await listCopies(device.databases)) {
     // A copy that cannot be read cannot be restored either.
     if (orphans.size > 0) spare(await withDatabase(device.databases, name, photoNamesOf).catch(() => []));
@@ -23,10 +23,11 @@ export async function removeOrphanPhotos(store: Store, device: Device, names: st
  */
 export async function planSweep(store: Store, device: Device): Promise<() => Promise<void>> {
   const [photos, databases] = await Promise.all([device.photos.list(), device.databases.list()]);
-  return async () => {
-    for (const name of databases.filter(isIncoming)) await device.databases.remove(name);
-    if (photos.length > 0) await removeOrphanPhotos(store, device, photos);
-  };
+  return () =>
+    store.alone(async (sql) => {
+      for (const name of databases.filter(isIncoming)) await device.databases.remove(name);
+      if (photos.length > 0) await removeOrphanPhotos(sql, device, photos);
+    });
 }
 
 /** At most one a day. An empty diary gets none, so that it never pushes out a copy worth having. */

@@ -18,7 +18,7 @@ export interface Store {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs one user action in one transaction, and then tells the subscribers. */
   write<Result>(command: (tx: Tx) => Promise<Result>): Promise<Result>;
-  /** For work that cannot be in a transaction, such as VACUUM. Nothing else runs meanwhile. */
+  /** For work that cannot be in a transaction, such as VACUUM or removing files. Nothing else runs meanwhile. */
   alone<Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
   subscribe(onChange: () => void): () => void;
 }

@@ -7,7 +7,8 @@ import { addProduct, grams, logProduct } from '@test/support/foods';
 import { nodeDevice } from '@test/support/node-device';
 import { USD } from '@test/support/test-store';
 import { expect, onTestFinished, test } from 'vitest';
-import { saveDailyCopy } from '../backup/upkeep';
+import { planSweep, saveDailyCopy } from '../backup/upkeep';
+import { DIARY } from '../db/copies';
 import { loadMark } from '../db/marks';
 import { beginErase, finishErase } from './erase';
 
@@ -79,4 +80,28 @@ test('an erase that is cut off at any step has not begun, or is finished by the 
     }
   }
   expect(outcomes.size).toBe(3);
+});
+
+test('an erase that meets the start-up sweep at any step still finishes', async () => {
+  const pause = () => new Promise((resolve) => setImmediate(resolve));
+  for (let headStart = 0; headStart < 6; headStart++) {
+    const diary = await diaryWithName();
+    const { store } = diary;
+    // A browser refuses to remove a file that it is already removing.
+    const removing = new Set();
+    async function remove(name) {
+      if (removing.has(name)) throw new Error(`${name} is in use.`);
+      removing.add(name);
+      for (let step = 0; step < 3; step++) await pause();
+      await diary.device.photos.remove(name);
+      removing.delete(name);
+    }
+    const device = { ...diary.device, photos: { ...diary.device.photos, remove } };
+    await device.photos.write('left-over.jpg', Buffer.from(NAME));
+    const sweeping = (await planSweep(store, device))();
+    for (let step = 0; step < headStart; step++) await pause();
+    await Promise.all([sweeping, erase({ store, device })]);
+    expect(filesHoldingName(device)).toEqual([]);
+    expect(await device.databases.list()).toEqual([DIARY]);
+  }
 });

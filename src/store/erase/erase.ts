@@ -1,10 +1,10 @@
 import type { Currency } from '@/domain/money/money';
-import { removeOrphanPhotos } from '../backup/upkeep';
 import { emptyTables, statementsOn } from '../db/catalog';
 import { DIARY } from '../db/copies';
 import { setMark } from '../db/marks';
 import type { Store, Tx } from '../db/store';
 import type { Device } from '../ports';
+import { removePhotosNotIn } from '../products/unused-photos';
 import { ensureSettings } from '../settings/settings';
 
 /** Empties the diary and leaves a mark, by which the next start knows that files may remain. */
@@ -20,9 +20,9 @@ export async function finishErase(store: Store, device: Device): Promise<void> {
   await store.alone(async (sql) => {
     for (const name of await databases.list()) if (name !== DIARY) await databases.remove(name);
     await sql.execute('VACUUM');
+    for (const name of await damaged.list()) await damaged.remove(name);
+    await removePhotosNotIn(sql, photos, await photos.list());
+    await device.clearTemporaryFiles();
   });
-  for (const name of await damaged.list()) await damaged.remove(name);
-  await removeOrphanPhotos(store, device, await photos.list());
-  await device.clearTemporaryFiles();
   await store.write(({ db }) => db.deleteFrom('mark').where('name', '=', 'eraseBegun').execute());
 }
