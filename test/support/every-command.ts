@@ -28,6 +28,7 @@ import { priceEntriesOf } from '@/store/shopping/first-prices';
 import * as list from '@/store/shopping/list-commands';
 import { deleteTrip, restoreTrip, saveTrip } from '@/store/shopping/trip-commands';
 import { markUsedUp, setAmountLeft, throwAway, undoStockCorrection } from '@/store/stock/stock-commands';
+import { storeStockLevels } from '@/store/stock/stock-levels';
 import { fillIn, undoFillingIn } from '@/store/trends/missing-figures';
 import { readCsv, unwatched } from './csv';
 import { grams, testFood } from './foods';
@@ -157,4 +158,5 @@ export async function runEveryCommand(
 
   await run(deleteProduct, apple.id);
   await run(changeCurrency, { code: 'KWD', decimals: 3, symbol: 'KD' });
+  await run(storeStockLevels, today);
 }

@@ -15,6 +15,6 @@ function levelAfter(level: number, { kind, amountMilli }: StockEvent): number {
 }
 
 /** Takes events in the order they happened. Stock stops at zero after each, so a meal from before a purchase does not eat it. */
-export function stockAfter(events: readonly StockEvent[]): Milli {
-  return milli(events.reduce(levelAfter, 0));
+export function stockAfter(events: readonly StockEvent[], openingMilli: Milli): Milli {
+  return milli(events.reduce<number>(levelAfter, openingMilli));
 }

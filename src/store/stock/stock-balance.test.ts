@@ -12,8 +12,11 @@ import { deleteEntries, logInSlot } from '../diary/entry-commands';
 import { loadCurrentPrices } from '../prices/current-prices';
 import { updateProduct } from '../products/product-commands';
 import { deleteProduct } from '../products/delete-product';
-import { deleteTrip } from '../shopping/trip-commands';
+import { deleteTrip, saveTrip } from '../shopping/trip-commands';
+import { loadTrip } from '../shopping/trip-queries';
 import { markUsedUp, setAmountLeft, throwAway } from './stock-commands';
+import { keepStockLevels, storeStockLevels } from './stock-levels';
+import { loadStock } from './stock-queries';
 
 const NORMAL_PRICE = 400;
 
@@ -36,7 +39,9 @@ async function kitchen() {
 }
 
 const ACTIONS =
-  'buy buy offer eat eat eat eatOut plan cook leftovers recipe left usedUp throw forget sleep'.split(' ');
+  'buy buy offer eat eat eat eatOut plan cook leftovers recipe left usedUp throw forget redate sleep level level'.split(
+    ' ',
+  );
 const step = fc.record({
   action: fc.constantFrom(...ACTIONS),
   size: fc.integer({ min: 1, max: 12 }),
@@ -59,7 +64,7 @@ async function play(steps) {
       const count = (size % 3) + 1;
       const isOffer = priceMinor !== NORMAL_PRICE;
       const id = await buy(store, rice, { day, quantity: packs(count), priceMinor, isOffer });
-      note('bought', count * 500, { day, priceMinor, forget: (tx) => deleteTrip(tx, id) });
+      note('bought', count * 500, { day, priceMinor, tripId: id, forget: (tx) => deleteTrip(tx, id) });
     };
     await {
       buy: () => purchase(NORMAL_PRICE),
@@ -86,6 +91,15 @@ async function play(steps) {
         const last = ledger.findLastIndex(({ forget }) => forget);
         if (last >= 0) await store.write(ledger.splice(last, 1)[0].forget);
       },
+      redate: async () => {
+        const bought = ledger.findLast(({ tripId }) => tripId);
+        if (!bought) return;
+        bought.day = day;
+        await store.write(async (tx) =>
+          saveTrip(tx, { ...(await loadTrip(tx.db, bought.tripId)), day }, bought.tripId),
+        );
+      },
+      level: () => store.write((tx) => storeStockLevels(tx, day)),
       sleep: () => (today = addDays(today, 1)),
     }[action]();
   }
@@ -109,7 +123,7 @@ function books(ledger) {
   return sums;
 }
 
-test('stock always balances, and an offer counts while some of it is left', async () => {
+test('stock always balances, whichever levels are stored, and an offer counts while some of it is left', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 5, maxLength: 40, size: 'max' }), async (steps) => {
       const { store, rice, ledger } = await play(steps);
@@ -145,7 +159,37 @@ test('a change of unit converts what was bought and eaten in the old one', async
   const eggs = await addProduct(store, { name: 'Eggs', pack: grams(600) });
   await buy(store, eggs);
   await logProduct(store, eggs, grams(100));
+  await store.write((tx) => storeStockLevels(tx, tx.today));
   const food = { ...eggs.food, unit: 'pc', pieceGramsMilli: 50_000, serving: quantityOf(1, 'pc') };
   await store.write((tx) => updateProduct(tx, eggs.id, { ...eggs, food }));
   expect(await atHome(store, eggs)).toBe(10);
+});
+
+test('a stored level is where counting starts, and is written once a day', async () => {
+  const { store, rice } = await kitchen();
+  await buy(store, rice, { day: '2026-12-10' });
+  await logProduct(store, rice, grams(200), { day: '2026-12-20' });
+  let writes = 0;
+  store.subscribe(() => writes++);
+  await keepStockLevels(store, '2027-01-06');
+  await keepStockLevels(store, '2027-01-06');
+  expect(writes).toBe(1);
+  expect(await atHome(store, rice)).toBe(400);
+  expect(await store.read((db) => loadStock(db, [rice.id], '2026-12-15'))).toEqual(
+    new Map([[rice.id, 500_000]]),
+  );
+  await store.write(({ db }) => db.updateTable('stockLevel').set({ amountMilli: 70_000 }).execute());
+  await logProduct(store, rice, grams(40));
+  expect(await atHome(store, rice)).toBe(50);
+});
+
+test('a meal that is added or deleted behind a stored level still counts', async () => {
+  const { store, rice } = await kitchen();
+  await buy(store, rice, { day: '2026-12-10' });
+  await keepStockLevels(store, '2027-01-06');
+  const { id } = await logProduct(store, rice, grams(200), { day: '2026-12-30' });
+  expect(await atHome(store, rice)).toBe(400);
+  await keepStockLevels(store, '2027-01-06');
+  await store.write((tx) => deleteEntries(tx, [id]));
+  expect(await atHome(store, rice)).toBe(500);
 });

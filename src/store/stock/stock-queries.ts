@@ -13,21 +13,23 @@ export async function loadStock(
   productIds?: readonly string[],
   onDay: DayKey = END_OF_TIME,
 ): Promise<Map<string, Milli>> {
-  const only = productIds ? sql`AND id IN ${idList(productIds)}` : sql``;
   // Nothing matters from before the last "this much left", or else from before the first trip.
-  const { rows } = await sql<ConversionColumns & { id: string; history: string }>`
-    WITH wanted AS MATERIALIZED (
+  // A level that was stored since then stands for the days up to its own.
+  const { rows } = await sql<ConversionColumns & { id: string; openingMilli: Milli; history: string }>`
+    WITH stocked AS MATERIALIZED (
       SELECT id, unit, pieceGramsMilli, densityMilli, coalesce(
         (SELECT max(day) FROM stockCorrection WHERE productId = product.id AND kind = 'left' AND day <= ${onDay}),
         iif(EXISTS (SELECT 1 FROM purchase WHERE productId = product.id), (SELECT min(day) FROM trip), NULL)
-      ) AS fromDay
-      FROM product WHERE fromDay IS NOT NULL ${only}
+      ) AS firstDay
+      FROM product WHERE firstDay IS NOT NULL ${productIds ? sql`AND id IN ${idList(productIds)}` : sql``}
+    ), wanted AS MATERIALIZED (
+      SELECT stocked.*, coalesce(date(day, '+1 day'), firstDay) AS fromDay, coalesce(amountMilli, 0) AS openingMilli
+      FROM stocked LEFT JOIN stockLevel ON productId = id AND day BETWEEN firstDay AND ${onDay}
     )
-    SELECT id, unit, pieceGramsMilli, densityMilli, ${historyUntil(onDay)} AS history FROM wanted`.execute(
-    db,
-  );
+    SELECT id, unit, pieceGramsMilli, densityMilli, openingMilli, ${historyUntil(onDay)} AS history
+    FROM wanted`.execute(db);
   const levels = rows.map(
-    (row) => [row.id, stockAfter(readHistory(conversionsOf(row), row.history))] as const,
+    (row) => [row.id, stockAfter(readHistory(conversionsOf(row), row.history), row.openingMilli)] as const,
   );
   return new Map(levels.filter(([, amountMilli]) => amountMilli > 0));
 }

@@ -5,6 +5,7 @@ import { PRODUCT_SCHEMA, type ProductTables } from './products';
 import { RECIPE_SCHEMA, type RecipeTables } from './recipes';
 import { SETTINGS_SCHEMA, type SettingsTables } from './settings';
 import { SHOPPING_SCHEMA, type ShoppingTables } from './shopping';
+import { STOCK_LEVEL_SCHEMA, type StockLevelTables } from './stock-levels';
 
 /**
  * Money is only ever stored in a column whose name ends in "Minor", never inside JSON.
@@ -15,6 +16,7 @@ export type Tables = SettingsTables &
   RecipeTables &
   DiaryTables &
   ShoppingTables &
+  StockLevelTables &
   ImportTables &
   MarkTables;
 
@@ -26,4 +28,6 @@ export const FIRST_SCHEMA: readonly string[] = [
   ...SHOPPING_SCHEMA,
   ...IMPORT_SCHEMA,
   ...MARK_SCHEMA,
+  // After the tables of events, so that a restore brings the levels in once their triggers have run.
+  ...STOCK_LEVEL_SCHEMA,
 ];
