@@ -58,7 +58,7 @@ const app: ExpoConfig = {
   },
   web: { output: 'single' },
   // Otherwise whatever two lazy screens share is loaded before the first screen.
-  experiments: { chunking: { mode: 'granular' } },
+  experiments: { chunking: { mode: 'granular' }, reactCompiler: true },
   plugins: [
     [
       'expo-build-properties',

@@ -3,7 +3,9 @@ const { watchPlugins, ...iosPreset } = require('jest-expo/ios/jest-preset');
 const SCRIPTS = '\\.[jt]sx?$';
 const [babelJest, babelOptions] = iosPreset.transform[SCRIPTS];
 // Metro handles import() by itself, and Node would take it for a real ES module.
-const babel = [babelJest, { ...babelOptions, plugins: ['babel-plugin-dynamic-import-node'] }];
+const plugins = ['babel-plugin-dynamic-import-node'];
+const caller = { ...babelOptions.caller, supportsReactCompiler: true };
+const babel = [babelJest, { ...babelOptions, plugins, caller }];
 
 // *.test.tsx renders screens here, as on an iPhone. *.test.ts runs in Vitest, which is much quicker.
 module.exports = {
