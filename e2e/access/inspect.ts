@@ -41,7 +41,7 @@ export async function inspector(page) {
     const dialog = page.getByRole('dialog').last();
     const root = (await dialog.count())
       ? dialog
-      : page.locator('[role=main]:not([inert])').filter({ visible: true });
+      : page.locator('[role=main]:not([aria-hidden=true] *)').filter({ visible: true });
     const faults = [];
     async function look(state, find) {
       await settle(page);

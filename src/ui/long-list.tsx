@@ -35,7 +35,7 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-/** Rows of any number, drawn as one card. Only those near the screen are mounted. */
+/** Rows of any number, drawn as one card. Only those near the screen are mounted, and each is reused for other items, so a row keeps no state. */
 export function LongList<Item>({
   items,
   keyOf,
@@ -62,8 +62,9 @@ export function LongList<Item>({
       tabIndex={textOnly ? 0 : undefined}
       keyExtractor={keyOf}
       estimatedItemSize={52}
-      drawDistance={250}
-      recycleItems={false}
+      // The rows of a search are drawn anew with each keystroke, and seldom scrolled far.
+      drawDistance={resetKey ? 60 : 250}
+      recycleItems
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       style={styles.list}

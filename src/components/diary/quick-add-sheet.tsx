@@ -11,11 +11,10 @@ import { Sheet } from '@/ui/sheet';
 import { SwitchRow } from '@/ui/switch-row';
 import { useFormat } from '../format/use-format';
 import { useToday } from '../store/use-today';
-import { useSave } from '../store/use-write';
 import { FiguresFields, useFiguresDraft } from './figures-fields';
 import { nameOf } from './helping-text';
 import { MealChoices } from './meal-choices';
-import { useEntryToast } from './use-entry-change';
+import { useLogging } from './use-logging';
 
 interface Props {
   readonly slot: Slot;
@@ -29,28 +28,18 @@ export function QuickAddSheet({ slot, onClose, onLogged = onClose }: Props): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const entryToast = useEntryToast();
-  const { save, error } = useSave();
+  const { log, error } = useLogging(slot.day, onLogged);
   const draft = useFiguresDraft(NO_FIGURES);
   const [meal, setMeal] = useState(slot.meal);
   const [eatingOut, setEatingOut] = useState(true);
   const submit = (): void =>
-    draft.submit((figures) =>
-      save(
-        (tx) => logInSlot(tx, { day: slot.day, meal }, [freeHelping({ ...figures, eatingOut })]),
-        (change) => {
-          entryToast(
-            t('diary.added', {
-              name:
-                figures.name ||
-                (figures.costMinor === null ? nameOf(figures, t) : format.money(figures.costMinor)),
-            }),
-            change,
-          );
-          onLogged();
-        },
-      ),
-    );
+    draft.submit((figures) => {
+      const name =
+        figures.name || (figures.costMinor === null ? nameOf(figures, t) : format.money(figures.costMinor));
+      log(t('diary.added', { name }), (tx) =>
+        logInSlot(tx, { day: slot.day, meal }, [freeHelping({ ...figures, eatingOut })]),
+      );
+    });
   return (
     <Sheet
       title={t('diary.quickAdd')}

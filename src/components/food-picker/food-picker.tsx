@@ -4,7 +4,6 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Quantity } from '@/domain/amounts/quantity';
-import { parseFoodQuery } from '@/domain/diary/food-query';
 import { canLog } from '@/domain/diary/logged-quantity';
 import type { FoodChoice } from '@/domain/food/food';
 import type { OwnFood } from '@/domain/food/own-food';
@@ -15,10 +14,9 @@ import { EmptyState } from '@/ui/empty-state';
 import { Field } from '@/ui/field';
 import { LongList } from '@/ui/long-list';
 import { Spinner } from '@/ui/spinner';
-import { usePreferences } from '../format/use-format';
-import { useBuiltInSearch } from '../reference/use-built-in-search';
 import { PickerRowView } from './picker-row';
-import { byLikelihood, namesOwnFood, savedRows, searchRows, type PickerRow } from './picker-rows';
+import { orderKeeper, savedRows, searchRows, type PickerRow } from './picker-rows';
+import { useFoodSearch } from './use-food-search';
 import { useOwnFoods } from './use-own-foods';
 
 export interface FoodPickerProps {
@@ -43,52 +41,44 @@ export interface FoodPickerProps {
   readonly onPage?: boolean;
 }
 
-/** Longer than any name with its amount. */
-const LONGEST_SEARCH = 120;
-const NO_FOODS: readonly OwnFood[] = [];
+const anyFood = (): boolean => true;
 const NO_MEALS: readonly SavedMeal[] = [];
 const NO_BUILT_IN = { generic: [], branded: [] };
 
 /** One search over the user's foods and the built-in ones. With nothing typed it lists the user's own. */
-export function FoodPicker(props: FoodPickerProps): ReactNode {
-  const {
-    filter,
-    onOpen,
-    onQuickPick,
-    onCreate,
-    savedMeals,
-    hideFigures,
-    quickLabel,
-    autoFocus = true,
-  } = props;
+export function FoodPicker({
+  filter = anyFood,
+  onOpen,
+  onQuickPick,
+  onCreate,
+  savedMeals,
+  hideFigures,
+  quickLabel,
+  autoFocus = true,
+  createLabel,
+  onType,
+  onPage,
+}: FoodPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { format, measureSystem } = usePreferences();
   const field = useRef<Focusable>(null);
   const [text, setText] = useState('');
   const enterWaits = useRef(false);
 
-  const { foods: loaded, isComplete } = useOwnFoods();
-  // The list keeps the order it opened with, so that logging a row does not move the rows under the finger.
-  const [lastUses] = useState(() => new Map<string, string | null>());
-  const listed = useMemo(() => {
-    const asOpened = loaded.map((food) => {
-      if (!lastUses.has(food.origin.id)) lastUses.set(food.origin.id, food.lastUsedAt);
-      const lastUsedAt = lastUses.get(food.origin.id) ?? null;
-      return lastUsedAt === food.lastUsedAt ? food : { ...food, lastUsedAt };
-    });
-    return byLikelihood(filter ? asOpened.filter(filter) : asOpened);
-  }, [loaded, filter, lastUses]);
-  const foods = isComplete ? listed : NO_FOODS;
-  const query = useMemo(() => {
-    const words = text.trim().slice(0, LONGEST_SEARCH);
-    const parsed = parseFoodQuery(words, format.marks, measureSystem);
-    return parsed.amount && namesOwnFood(words, foods) ? { words, amount: null } : parsed;
-  }, [text, format, measureSystem, foods]);
-  const builtIn = useBuiltInSearch(query.words);
+  const [listed, showMore] = useOwnFoods();
+  const { query, builtIn, found, isCurrent } = useFoodSearch(text, listed);
+  const [inOrder] = useState(orderKeeper);
   const meals = savedMeals?.meals ?? NO_MEALS;
+  const saved = useMemo(() => inOrder((listed ?? []).filter(filter)), [inOrder, listed, filter]);
+  const searched = useMemo(() => {
+    const dishes = saved.filter(({ origin }) => origin.kind !== 'product');
+    return inOrder([...dishes, ...(found?.products ?? []).filter(filter)]);
+  }, [inOrder, saved, found, filter]);
+  const shownQuery = query.words !== '' && found?.query.words ? found.query : null;
+  const { generic, branded } = builtIn;
   const rows = useMemo(
-    () => (query.words ? searchRows(query, foods, meals, builtIn) : savedRows(listed, meals)),
-    [query, foods, listed, meals, builtIn],
+    () =>
+      shownQuery ? searchRows(shownQuery, searched, meals, { generic, branded }) : savedRows(saved, meals),
+    [shownQuery, searched, saved, meals, generic, branded],
   );
 
   const open = useLatestCallback((row: PickerRow): void => {
@@ -123,11 +113,12 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   );
 
   const [first] = rows;
-  const isSettled = isComplete && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
+  const isSettled = isCurrent && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
   function enter(): void {
     if (query.words === '') return;
     // Built-in rows may still be those of an earlier text, so only one of the user's own is taken at once.
-    enterWaits.current = !isSettled && searchRows(query, foods, meals, NO_BUILT_IN).length === 0;
+    enterWaits.current =
+      !isCurrent || (!isSettled && searchRows(query, searched, meals, NO_BUILT_IN).length === 0);
     if (enterWaits.current) return;
     if (first === undefined) onCreate?.(query.words);
     else if (first.kind === 'food' && first.typed) quickPick(first);
@@ -135,18 +126,22 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
   }
   const enterAgain = useEffectEvent(enter);
   useEffect(() => {
-    if (isSettled && enterWaits.current) enterAgain();
-  }, [isSettled]);
+    if (enterWaits.current) enterAgain();
+  }, [isCurrent, isSettled]);
 
-  const create = onCreate && query.words !== '' && (
+  // The list goes by the search that it shows, so that a keystroke renders the field alone.
+  const shownWords = shownQuery?.words ?? '';
+  const create = onCreate && shownWords !== '' && (
     <Button
       kind="tonal"
       icon={Plus}
-      label={props.createLabel?.(query.words) ?? t('diary.picker.create', { name: query.words })}
-      onPress={() => onCreate(query.words)}
+      label={createLabel?.(shownWords) ?? t('diary.picker.create', { name: shownWords })}
+      onPress={() => onCreate(shownWords)}
     />
   );
-  const empty = query.words === '' ? 'empty' : 'noMatch';
+  const isSearching = first === undefined && builtIn.loading;
+  const isEmpty = first === undefined && isSettled;
+  const empty = shownWords === '' ? 'empty' : 'noMatch';
   return (
     <>
       <Field
@@ -160,28 +155,29 @@ export function FoodPicker(props: FoodPickerProps): ReactNode {
         onChangeText={(typed) => {
           enterWaits.current = false;
           setText(typed);
-          props.onType?.();
+          onType?.();
         }}
         onSubmitEditing={enter}
       />
       <LongList
-        bare={!props.onPage}
+        bare={!onPage}
         items={rows}
-        resetKey={query.words}
+        resetKey={shownWords}
+        onEndReached={shownQuery ? undefined : showMore}
         keyOf={({ key }) => key}
         renderItem={renderRow}
-        header={props.createLabel && create ? create : undefined}
+        header={createLabel && create ? create : undefined}
         footer={
           <>
-            {rows.length === 0 && builtIn.loading && <Spinner label={t('diary.picker.searching')} />}
-            {rows.length === 0 && isSettled && (
+            {isSearching && <Spinner label={t('diary.picker.searching')} />}
+            {isEmpty && (
               <EmptyState
                 icon={Search}
                 title={t(`diary.picker.${empty}Title`)}
                 text={t(`diary.picker.${empty}Text`)}
               />
             )}
-            {!props.createLabel && create}
+            {!createLabel && create}
           </>
         }
       />

@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { amountAndEnergy, briefCost, leftText, totalsNote } from '../diary/helpi
 import { dotted } from '../format/formatter';
 import { usePreferences } from '../format/use-format';
 import { Thumbnail } from '../photos/thumbnail';
+import { hasSameData } from '../store/same-data';
 import type { PickerRow } from './picker-rows';
 
 interface Props {
@@ -82,4 +82,4 @@ function RowView({ row, hideFigures, quickLabel, onOpen, onQuickPick }: Props): 
 }
 
 // Each read and each keystroke makes its rows anew, and most of them say what they said before.
-export const PickerRowView = memo(RowView, (before, after) => replaceEqualDeep(before, after) === before);
+export const PickerRowView = memo(RowView, hasSameData);

@@ -1,9 +1,9 @@
 import type { Quantity } from '@/domain/amounts/quantity';
 import { quantityFor, type FoodQuery } from '@/domain/diary/food-query';
-import { refKey, type BuiltInRef, type FoodChoice } from '@/domain/food/food';
+import { refKey, type FoodChoice } from '@/domain/food/food';
 import type { OwnFood } from '@/domain/food/own-food';
+import { adoptedAmong, bestMatches } from '@/domain/search/own-matches';
 import { searchByName } from '@/domain/search/search-by-name';
-import { foldText } from '@/domain/text/fold';
 import type { SavedMeal } from '@/store/diary/saved-meals';
 import type { BuiltInMatches } from '../reference/use-built-in-search';
 
@@ -34,14 +34,22 @@ function foodRow(choice: FoodChoice, amount: FoodQuery['amount'] = null): Picker
   };
 }
 
-/** Regulars first, then the last used, then the newest. Ids sort by age. */
-export function byLikelihood(foods: readonly OwnFood[]): OwnFood[] {
-  const rank = ({ isRegular, lastUsedAt, origin }: OwnFood): string =>
-    `${Number(isRegular)} ${lastUsedAt ?? ''} ${origin.id}`;
-  return foods
-    .map((food) => ({ food, rank: rank(food) }))
-    .sort((a, b) => (a.rank < b.rank ? 1 : -1))
-    .map(({ food }) => food);
+/**
+ * Gives a sort: regulars first, then the last used, then the newest. Ids sort by age.
+ * A food keeps the rank that it first had, so that logging a row does not move the rows under the finger.
+ */
+export function orderKeeper(): (foods: readonly OwnFood[]) => OwnFood[] {
+  const ranks = new Map<string, string>();
+  function rankOf({ isRegular, lastUsedAt, origin }: OwnFood): string {
+    const rank = ranks.get(origin.id) ?? `${lastUsedAt ?? ''} ${origin.id}`;
+    ranks.set(origin.id, rank);
+    return `${Number(isRegular)} ${rank}`;
+  }
+  return (foods) =>
+    foods
+      .map((food) => ({ food, rank: rankOf(food) }))
+      .sort((a, b) => (a.rank < b.rank ? 1 : -1))
+      .map(({ food }) => food);
 }
 
 const isLeftover = ({ origin }: OwnFood): boolean => origin.kind === 'batch';
@@ -63,38 +71,18 @@ export function savedRows(foods: readonly OwnFood[], meals: readonly SavedMeal[]
   ];
 }
 
-/** "7 Up" and "Omega 3" are names, not amounts, for someone who has foods of those names. */
-export function namesOwnFood(text: string, foods: readonly OwnFood[]): boolean {
-  const start = ` ${foldText(text.trim())}`;
-  return foods.some(({ food }) => /\d/.test(food.name) && ` ${foldText(food.name)}`.includes(start));
-}
-
-const MOST_OWN_MATCHES = 30;
 const CLOSE_MATCHES = 3;
 
 export function searchRows(
-  { words, amount }: FoodQuery,
+  query: FoodQuery,
   foods: readonly OwnFood[],
   meals: readonly SavedMeal[],
   builtIn: Pick<BuiltInMatches, 'generic' | 'branded'>,
 ): PickerRow[] {
-  // With an amount, a word may be one of the food's own portions: "2 wedges cheese".
-  const textOf = ({ food, brand }: OwnFood): string =>
-    [food.name, brand, ...((amount && food.portions) || []).map(({ name }) => name)].join(' ');
-  const own = searchByName(
-    [...foods.filter(isLeftover), ...foods.filter((food) => !isLeftover(food))],
-    textOf,
-    words,
-  ).slice(0, MOST_OWN_MATCHES);
+  const { words, amount } = query;
+  const own = bestMatches([...foods.filter(isLeftover), ...foods.filter((food) => !isLeftover(food))], query);
   const ownMeals = amount ? [] : searchByName(meals, ({ name }) => name, words);
-  // A built-in food that has become a product is that product, whichever name it was found by.
-  const adopted = new Map<unknown, OwnFood>();
-  for (const food of foods) {
-    if (food.builtInId) adopted.set(food.builtInId, food);
-    if (food.barcode) adopted.set(food.barcode, food);
-  }
-  const productOf = ({ origin }: FoodChoice<BuiltInRef>): OwnFood | undefined =>
-    adopted.get(origin.id) ?? adopted.get(origin.barcode);
+  const productOf = adoptedAmong(foods);
   const yours = new Set([
     ...own,
     ...builtIn.generic.slice(0, CLOSE_MATCHES).flatMap((choice) => productOf(choice) ?? []),

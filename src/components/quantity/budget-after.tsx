@@ -5,7 +5,7 @@ import { budgetOn } from '@/domain/budget/targets';
 import type { DayKey } from '@/domain/days/day';
 import { countedOn, totalsOf } from '@/domain/diary/totals';
 import { minor, type Minor } from '@/domain/money/money';
-import { loadDayEntries } from '@/store/diary/entry-queries';
+import { loadDay } from '@/store/diary/entry-queries';
 import { loadTargets } from '@/store/settings/targets';
 import { Column } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
@@ -20,7 +20,7 @@ export function BudgetAfter({ day, costMinor }: { day: DayKey; costMinor: Minor 
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const entries = useRead(loadDayEntries, day);
+  const entries = useRead(loadDay, day)?.entries;
   const targets = useRead(loadTargets);
   const budget = targets && budgetOn(targets, day);
   if (!entries || !budget) return null;

@@ -8,10 +8,9 @@ import { logFood } from '@/store/diary/entry-commands';
 import { loadProduct } from '@/store/products/product-queries';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { useEntryToast } from '../diary/use-entry-change';
+import { useLogging } from '../diary/use-logging';
 import { PriceSheet } from '../prices/price-sheet';
 import { useRead } from '../store/use-read';
-import { useSave } from '../store/use-write';
 import { AmountSheet } from './amount-sheet';
 import { BudgetAfter } from './budget-after';
 
@@ -33,23 +32,16 @@ export function LogSheet({
   onLogged = onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const entryToast = useEntryToast();
-  const { save, error } = useSave();
   // Midnight may pass while the sheet is open.
   const [slot] = useState(askedSlot);
+  const { log, error } = useLogging(slot.day, onLogged);
   const [isPricing, setPricing] = useState(false);
   const { origin } = choice;
   const product = useRead(loadProduct, origin.id);
   const food = product?.food ?? choice.food;
 
-  const log = (quantity: Quantity): void =>
-    save(
-      (tx) => logFood(tx, slot, { origin, food }, quantity),
-      (change) => {
-        entryToast(t('diary.added', { name: food.name }), change);
-        onLogged();
-      },
-    );
+  const add = (quantity: Quantity): void =>
+    log(t('diary.added', { name: food.name }), (tx) => logFood(tx, slot, { origin, food }, quantity));
 
   return (
     <AmountSheet
@@ -57,7 +49,7 @@ export function LogSheet({
       initial={initial}
       confirmLabel={t('common.add')}
       error={error}
-      onConfirm={log}
+      onConfirm={add}
       onClose={onClose}
     >
       {(helping) => (

@@ -54,9 +54,9 @@ export function useQuantityDraft(food: Food, asked?: Quantity | null): QuantityD
     setText: setTyped,
     setMeasure,
     submit(onValid) {
+      if (parsed.ok) return onValid(parsed.value);
       setSubmitted(true);
-      if (parsed.ok) onValid(parsed.value);
-      else fieldRef.current?.focus();
+      fieldRef.current?.focus();
     },
   };
 }

@@ -19,7 +19,7 @@ export function failureText(error: unknown, t: TFunction): string {
 export interface Saving {
   /** Why the last save failed. Show it in the form, which stays as it was. */
   readonly error: string | null;
-  save<Result>(command: Command<Result>, onSaved: (result: Result) => void): void;
+  save<Result>(command: Command<Result>, onSaved: (result: Result) => unknown): void;
 }
 
 /** For a form that closes once it is saved. A double tap saves once. */
@@ -35,9 +35,9 @@ export function useSave(): Saving {
       busyUntil.current = Infinity;
       setError(null);
       store.write(command).then(
-        (result) => {
+        async (result) => {
+          await onSaved(result);
           busyUntil.current = performance.now() + DOUBLE_TAP_MS;
-          onSaved(result);
         },
         (failure: unknown) => {
           busyUntil.current = 0;

@@ -18,6 +18,11 @@ function rememberedWordsOf(text: string): string[] {
   return words;
 }
 
+/** Does the slow part ahead, so that the first keystroke is as quick as the others. */
+export function prepareSearch<Item>(items: readonly Item[], textOf: (item: Item) => string): void {
+  for (const item of items) rememberedWordsOf(textOf(item));
+}
+
 /**
  * The items whose text has every word of the query, best first and in their given order where equal.
  * Case, accents, word order, plurals, unfinished words and one typo a word make no difference.

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CostLabel } from '@/components/diary/cost-label';
 import { amountAndEnergy, briefCost, nameOf, totalsNote } from '@/components/diary/helping-text';
-import { useEntryToast } from '@/components/diary/use-entry-change';
+import { useLogging } from '@/components/diary/use-logging';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { useSave, useUndoToast } from '@/components/store/use-write';
@@ -26,19 +26,12 @@ interface Props {
 export function SavedMealSheet({ meal: { id, name, helpings }, slot, onLogged, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const entryToast = useEntryToast();
+  const logging = useLogging(slot.day, onLogged);
   const undoToast = useUndoToast();
   const { save, error } = useSave();
   const totals = totalsOf(helpings);
 
-  const log = (): void =>
-    save(
-      (tx) => logInSlot(tx, slot, helpings),
-      (change) => {
-        entryToast(t('diary.added', { name }), change);
-        onLogged();
-      },
-    );
+  const log = (): void => logging.log(t('diary.added', { name }), (tx) => logInSlot(tx, slot, helpings));
   const remove = (): void =>
     save(
       (tx) => deleteSavedMeal(tx, id),
@@ -55,7 +48,7 @@ export function SavedMealSheet({ meal: { id, name, helpings }, slot, onLogged, o
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" text={error} />
+          <Notice tone="danger" text={logging.error ?? error} />
           <Row>
             <Button kind="danger" label={t('common.delete')} onPress={remove} />
             <Button grow label={t('common.add')} onPress={log} />

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasSameData } from '@/components/store/same-data';
 import { EntryRow } from '@/components/diary/entry-row';
 import { totalsNote } from '@/components/diary/helping-text';
 import { useEntryAct } from '@/components/diary/use-entry-change';
@@ -21,18 +22,21 @@ import { Row } from '@/ui/layout';
 import { SplitRow } from '@/ui/split-row';
 import { LARGE_TEXT_MAX_SCALE, Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
+import type { OpenSheet } from './day-sheet';
 import { SuggestionChips } from './suggestion-chips';
 
-interface Props {
+export interface MealActions {
+  readonly onAdd: (meal: Meal) => void;
+  readonly onSheet: (sheet: OpenSheet) => void;
+}
+
+interface Props extends MealActions {
   readonly day: DayKey;
   readonly today: DayKey;
   readonly meal: Meal;
-  readonly dayEntries: readonly Entry[];
+  readonly entries: readonly Entry[];
   readonly mostRows?: number;
   readonly habits: Habits | undefined;
-  readonly onAdd: (meal: Meal) => void;
-  readonly onOptions: (meal: Meal) => void;
-  readonly onEntry: (entry: Entry) => void;
 }
 
 const styles = StyleSheet.create({
@@ -41,28 +45,18 @@ const styles = StyleSheet.create({
   empty: { paddingBottom: space.sm },
 });
 
-export const MealCard = memo(function MealCard({
-  day,
-  today,
-  meal,
-  dayEntries,
-  mostRows,
-  habits,
-  onAdd,
-  onOptions,
-  onEntry,
-}: Props): ReactNode {
+function MealView({ day, today, meal, entries, mostRows, habits, onAdd, onSheet }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const act = useEntryAct();
   const name = t(`common.meals.${meal}`);
-  const entries = dayEntries.filter((entry) => entry.meal === meal);
   const totals = totalsOf(countedOn(entries, today));
   const waiting = entries.length - totals.entries;
   // A meal of long ago is looked at, not added to.
   const isSettled = entries.length > 0 && day < addDays(today, -1);
   const suggestions = habits && !isSettled ? suggestionsFor(meal, entries, habits) : [];
   const note = totalsNote(totals, format, t);
+  const openEntry = (entry: Entry): void => onSheet({ kind: 'entry', entry });
   const eatAll = (): void =>
     act(meal + day, t('diary.markedEaten', { count: waiting }), (tx) =>
       markEaten(
@@ -97,14 +91,14 @@ export const MealCard = memo(function MealCard({
             icon={Ellipsis}
             tone="quiet"
             label={t('diary.mealOptions', { meal: name })}
-            onPress={() => onOptions(meal)}
+            onPress={() => onSheet({ kind: 'meal', meal, entries })}
           />
         )}
         <IconButton tonal icon={Plus} label={t(`diary.addTo.${meal}`)} onPress={() => onAdd(meal)} />
       </Row>
       {/* Keyed by place, so that a step to another day rewrites the rows instead of building them anew. */}
       {entries.slice(0, mostRows).map((entry, place) => (
-        <EntryRow key={place} entry={entry} onOpen={onEntry} />
+        <EntryRow key={place} entry={entry} onOpen={openEntry} />
       ))}
       {waiting > 1 && (
         <Row>
@@ -121,4 +115,7 @@ export const MealCard = memo(function MealCard({
       )}
     </Card>
   );
-});
+}
+
+// A save reads the whole day again, and leaves most of its meals as they were.
+export const MealCard = memo(MealView, hasSameData);

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
+import { useOwnFoodsAhead } from '@/components/food-picker/use-own-foods';
 import { usePreferences } from '@/components/format/use-format';
-import { useRead, useReadAhead } from '@/components/store/use-read';
+import { unhurried, useRead, useReadAhead } from '@/components/store/use-read';
 import type { TargetHistory } from '@/domain/budget/targets';
 import { addDays, type DayKey } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
 import type { Habits } from '@/domain/suggestions/suggestions';
-import type { Db } from '@/store/db/store';
-import { loadDayEntries } from '@/store/diary/entry-queries';
+import { loadDay } from '@/store/diary/entry-queries';
 import { loadHabits } from '@/store/diary/habits';
 import { loadStreak } from '@/store/diary/streaks';
 import { loadTargets } from '@/store/settings/targets';
@@ -22,28 +22,28 @@ export interface DayView {
 
 const READ_AHEAD_DELAY_MS = 120;
 
-async function loadDay(db: Db, day: DayKey): Promise<Pick<DayView, 'day' | 'entries'>> {
-  return { day, entries: await loadDayEntries(db, day) };
-}
+const readHabits = unhurried(loadHabits);
 
 export function useDay(day: DayKey, today: DayKey): DayView | undefined {
   const { areGuessed } = usePreferences();
   const loaded = useRead(loadDay, day);
   const targets = useRead(loadTargets);
   const streak = useRead(loadStreak, today);
-  const habits = useRead(loadHabits, day, today);
+  const habits = useRead(readHabits, day, today);
   const readAhead = useReadAhead();
+  const readFoodsAhead = useOwnFoodsAhead();
 
-  // With the days on either side at hand, a step paints in one render.
+  // With the days on either side at hand, a step paints in one render, and so does Add Entry with its foods.
   useEffect(() => {
     const timer = setTimeout(() => {
       for (const near of [addDays(day, -1), addDays(day, 1)]) {
         readAhead(loadDay, near);
-        readAhead(loadHabits, near, today);
+        readAhead(readHabits, near, today);
       }
+      readFoodsAhead();
     }, READ_AHEAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [day, today, loaded, readAhead]);
+  }, [day, today, loaded, readAhead, readFoodsAhead]);
 
   if (areGuessed || !loaded || !targets || streak === undefined) return undefined;
   return { ...loaded, targets, streak, habits: habits?.day === loaded.day ? habits : undefined };

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabPage } from '@/components/navigation/tab-page';
 import { useGo } from '@/components/navigation/use-go';
@@ -10,7 +10,8 @@ import { useRead } from '@/components/store/use-read';
 import type { Product } from '@/domain/food/product';
 import { matchingProducts } from '@/domain/products/catalogue';
 import { inNameOrder } from '@/domain/text/name-order';
-import { loadProducts } from '@/store/products/product-queries';
+import { loadProductNames } from '@/store/products/product-names';
+import { loadListedProducts } from '@/store/products/product-queries';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -21,20 +22,27 @@ import { ProductRow } from './product-row';
 
 const EMPTY_ICONS = { empty: ShoppingBasket, noRegulars: Star, noMatch: SearchX };
 
-const keyOf = ({ id }: Product): string => id;
+const FIRST_PAGE = 40;
+
+const keyOf = ({ id }: { id: string }): string => id;
 const renderProduct = (product: Product): ReactNode => <ProductRow product={product} />;
 
 export function ProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const products = useRead(loadProducts);
+  const names = useRead(loadProductNames);
   const [search, setSearch] = useState('');
   const [regularOnly, setRegularOnly] = useState(false);
-  const query = useDeferredValue(search);
-  const sorted = useMemo(() => inNameOrder(products ?? [], ({ food }) => food.name), [products]);
-  const shown = useMemo(() => matchingProducts(sorted, query, regularOnly), [sorted, query, regularOnly]);
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const sorted = useMemo(() => inNameOrder(names ?? [], ({ food }) => food.name), [names]);
+  const matches = useMemo(() => matchingProducts(sorted, search, regularOnly), [sorted, search, regularOnly]);
+  const products = useRead(loadListedProducts, matches.slice(0, limit).map(keyOf));
   const why = sorted.length === 0 ? 'empty' : regularOnly ? 'noRegulars' : 'noMatch';
-  const isEmpty = products !== undefined && shown.length === 0;
+  const isEmpty = names !== undefined && matches.length === 0;
+  function searchFor(text: string): void {
+    setSearch(text);
+    setLimit(FIRST_PAGE);
+  }
   const add = (): void =>
     go.to('NewProduct', isEmpty && why === 'noMatch' ? { name: search.trim() } : undefined);
   return (
@@ -48,7 +56,7 @@ export function ProductsScreen(): ReactNode {
             placeholder={t('products.list.search')}
             keypad="search"
             value={search}
-            onChangeText={setSearch}
+            onChangeText={searchFor}
           />
           <Chip
             role="checkbox"
@@ -60,7 +68,9 @@ export function ProductsScreen(): ReactNode {
         </Row>
       )}
       <LongList
-        items={shown}
+        items={isEmpty ? [] : (products ?? [])}
+        resetKey={search}
+        onEndReached={() => products?.length === limit && setLimit(limit * 3)}
         keyOf={keyOf}
         renderItem={renderProduct}
         footer={

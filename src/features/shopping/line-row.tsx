@@ -38,7 +38,7 @@ const useStyles = makeStyles((colors) => ({
 
 interface Props {
   readonly line: ListLine;
-  readonly onEdit: () => void;
+  readonly onEdit: (line: ListLine) => void;
 }
 
 /** The row ticks, and its price is a button of its own. A ticked row stays where it is, under the thumb. */
@@ -72,7 +72,7 @@ export function LineRow({ line, onEdit }: Props): ReactNode {
       }
       onPress={toggle}
       action={
-        <Tap aria-label={t('shopping.list.editLine', { name, price })} onPress={onEdit}>
+        <Tap aria-label={t('shopping.list.editLine', { name, price })} onPress={() => onEdit(line)}>
           <View style={styles.price}>
             <Text center variant={isPriced ? 'strong' : 'note'}>
               {price}

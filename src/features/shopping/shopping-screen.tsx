@@ -13,6 +13,7 @@ import { useToday } from '@/components/store/use-today';
 import type { ListLine } from '@/domain/shopping/shopping-list';
 import { shareText } from '@/platform/share-text';
 import { loadShoppingList, type StoredList } from '@/store/shopping/list-queries';
+import { useAfterPaint } from '@/ui/after-paint';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -28,6 +29,9 @@ import { ListSummary } from './list-summary';
 import { PlanReach } from './plan-reach';
 import { listAsText } from './purchase-text';
 import { ShopTotals } from './shop-totals';
+
+/** The other rows follow in the next frame. */
+const SCREENFUL = 10;
 
 function ShareButton({ list }: { list: StoredList }): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +51,7 @@ export function ShoppingScreen(): ReactNode {
   const list = useRead(loadShoppingList, useToday());
   const [sheet, setSheet] = useState<'add' | 'finish' | ListLine | null>(null);
   const close = (): void => setSheet(null);
+  const isPainted = useAfterPaint(list !== undefined);
   if (list === undefined) return <TabPage />;
 
   const hasLines = list.lines.length > 0;
@@ -79,8 +84,8 @@ export function ShoppingScreen(): ReactNode {
         <>
           <ListSummary list={list} />
           <Card rows>
-            {list.lines.map((line) => (
-              <LineRow key={line.key} line={line} onEdit={() => setSheet(line)} />
+            {list.lines.slice(0, isPainted ? undefined : SCREENFUL).map((line) => (
+              <LineRow key={line.key} line={line} onEdit={setSheet} />
             ))}
           </Card>
           <ShopTotals shops={list.shops} />

@@ -4,6 +4,7 @@ import { useRead, useReadAhead } from '@/components/store/use-read';
 import { shifted, SPANS, type Period } from '@/domain/trends/period';
 import type { Trend } from '@/domain/trends/trend';
 import { loadTrend } from '@/store/trends/trend-queries';
+import { useAfterPaint } from '@/ui/after-paint';
 import { BestValueCard } from './best-value-card';
 import { CalendarCard } from './calendar-card';
 import { CostCard } from './cost-card';
@@ -12,7 +13,6 @@ import { NutrientCard } from './nutrient-card';
 import { PaidCard } from './paid-card';
 import { SpanSwitch } from './span-switch';
 import { SpendingCard } from './spending-card';
-import { useAfterPaint } from './use-after-paint';
 import { useCalendar, usePeriod } from './use-period';
 
 /** Reads the periods that are one tap away. It comes first, so that they wait behind no card's query. */

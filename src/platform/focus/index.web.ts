@@ -4,7 +4,7 @@ let front: HTMLElement | null = null;
 
 function isFocusLost(): boolean {
   const focused = document.activeElement;
-  return focused === null || focused === document.body || focused.closest('[inert]') !== null;
+  return focused === null || focused === document.body || !focused.checkVisibility();
 }
 
 function focusStart(screen: HTMLElement): void {
@@ -23,14 +23,21 @@ export function rescueFocus(preferred?: HTMLElement | null): void {
   });
 }
 
-/** A tab that was left stays in the page, behind the one in front, where the Tab key would still find it. */
+/** A covered part stays in the page, where the Tab key would still find it. */
+export function useCovered(id: string, isCovered: boolean): void {
+  useLayoutEffect(() => {
+    const part = document.getElementById(id);
+    // Unlike `inert`, this also keeps its styles and layout for its return.
+    if (part) part.style.contentVisibility = isCovered ? 'hidden' : '';
+  }, [id, isCovered]);
+}
+
 export function useScreenFocus(screenId: string, isInFront: boolean): void {
   const lastFocused = useRef<HTMLElement>(null);
+  useCovered(screenId, !isInFront);
   useLayoutEffect(() => {
     const screen = document.getElementById(screenId);
-    if (screen === null) return undefined;
-    screen.inert = !isInFront;
-    if (!isInFront) return undefined;
+    if (screen === null || !isInFront) return undefined;
     front = screen;
     rescueFocus(lastFocused.current);
     const remember = ({ target }: FocusEvent): void => {

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { DayScreen } from '@/features/day/day-screen';
 import { useReducedMotion } from '@/ui/reduced-motion';
 import { useColors, useScheme } from '@/ui/theme';
@@ -15,7 +16,9 @@ const Stack = createNativeStackNavigator();
 const Sections = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
-const NO_MOTION = { ...NO_HEADER, animation: 'none' } as const;
+// A browser would otherwise take a covered screen out of its layout, and lay it out anew on the way back.
+const STACKED = { ...NO_HEADER, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
+const NO_MOTION = { ...STACKED, animation: 'none' } as const;
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
@@ -51,7 +54,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={isMotionReduced ? NO_MOTION : NO_HEADER}>
+      <Stack.Navigator screenOptions={isMotionReduced ? NO_MOTION : STACKED}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_ROUTES.map(({ name, screen }) => (
           <Stack.Screen key={name} name={name} component={screen} layout={framed} />

@@ -1,13 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import Apple from 'lucide-react-native/icons/apple';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TAB_ORDER, tabOf, TABS, type Tab } from '@/components/navigation/tabs';
+import { useCovered } from '@/platform/focus';
 import { Icon, type IconShape } from '@/ui/icon';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -22,9 +24,12 @@ const ICONS: Record<Tab, IconShape> = {
   settings: Settings,
 };
 
+/** Stated, so that the bar keeps its room while it is covered. */
+const HEIGHT = 56;
+
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  tabs: { minHeight: HEIGHT, flexDirection: 'row', width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   // A long name, such as "Einstellungen", takes its room from the short ones.
   tab: { flexGrow: 1, flexShrink: 1, minWidth: 48, alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: radius.pill },
@@ -59,6 +64,8 @@ const TabButton = memo(function TabButton({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const current = tabOf(state.routeNames[state.index] ?? 'Day');
+  const id = useId();
+  useCovered(id, !useIsFocused());
   const open = useCallback(
     (tab: Tab) => {
       // A tab opens on the section it was left on, and Day on today.
@@ -72,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View id={id} role="tablist" style={styles.tabs}>
         {TAB_ORDER.map((tab) => (
           <TabButton key={tab} tab={tab} isCurrent={tab === current} onPress={open} />
         ))}

@@ -21,6 +21,11 @@ export function loadDayEntries(db: Db, day: DayKey): Promise<Entry[]> {
   return loadEntries(db, { from: day, to: day });
 }
 
+/** The day comes back too, for a reader that keeps showing one day until the next is there. */
+export async function loadDay(db: Db, day: DayKey): Promise<{ day: DayKey; entries: Entry[] }> {
+  return { day, entries: await loadDayEntries(db, day) };
+}
+
 export async function loadEntriesById(db: Db, ids: readonly string[]): Promise<Entry[]> {
   const rows = await db
     .selectFrom('entry')

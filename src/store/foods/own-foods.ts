@@ -1,7 +1,8 @@
 import type { OwnFood } from '@/domain/food/own-food';
-import { productChoice } from '@/domain/food/product';
+import { productChoice, type Product } from '@/domain/food/product';
 import { servingsIn } from '@/domain/recipes/batch';
 import type { Db } from '../db/store';
+import { loadLikeliestProductIds } from '../products/product-names';
 import { loadProducts } from '../products/product-queries';
 import { loadOpenBatches } from '../recipes/batch-queries';
 import { ingredientProductIds, loadStoredRecipes, recipesAtPrices } from '../recipes/recipe-queries';
@@ -22,17 +23,9 @@ export async function loadLeftovers(db: Db): Promise<OwnFood[]> {
     }));
 }
 
-/** Regulars first, then the last used, then the newest, as lists show them. */
-async function loadLikeliestProductIds(db: Db, limit: number): Promise<string[]> {
-  const rows = await db
-    .selectFrom('product')
-    .select('id')
-    .orderBy('isRegular', 'desc')
-    .orderBy('lastUsedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
-  return rows.map(({ id }) => id);
+export function ownFoodOf(product: Product): OwnFood {
+  const { brand, photoFile, isRegular, lastUsedAt, builtInId, barcode } = product;
+  return { ...productChoice(product), brand, photoFile, isRegular, lastUsedAt, builtInId, barcode };
 }
 
 /** Everything that this person can log, at today's prices. With `mostProducts`, only the likeliest of the products. */
@@ -43,13 +36,11 @@ export async function loadOwnFoods(db: Db, mostProducts?: number): Promise<OwnFo
     mostProducts === undefined ? undefined : loadLikeliestProductIds(db, mostProducts),
   ]);
   const priced = await loadProducts(db, likeliest && [...likeliest, ...ingredientProductIds(recipes)]);
-  const products = likeliest ? priced.filter(({ id }) => likeliest.includes(id)) : priced;
+  const wanted = likeliest && new Set(likeliest);
+  const products = wanted ? priced.filter(({ id }) => wanted.has(id)) : priced;
   return [
     ...leftovers,
-    ...products.map((product) => {
-      const { brand, photoFile, isRegular, lastUsedAt, builtInId, barcode } = product;
-      return { ...productChoice(product), brand, photoFile, isRegular, lastUsedAt, builtInId, barcode };
-    }),
+    ...products.map(ownFoodOf),
     ...recipesAtPrices(recipes, priced).map(({ id, food, photoFile, lastUsedAt }): OwnFood => ({
       origin: { kind: 'recipe', id },
       food,

@@ -18,6 +18,12 @@ export async function loadProducts(db: Db, ids?: readonly string[]): Promise<Pro
   return rows.map((row) => productOfRow(row, prices.get(row.id)));
 }
 
+/** In the order of their ids. */
+export async function loadListedProducts(db: Db, ids: readonly string[]): Promise<Product[]> {
+  const byId = new Map((await loadProducts(db, ids)).map((product) => [product.id, product]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
 export async function loadProduct(db: Db, id: string): Promise<Product | null> {
   const [product] = await loadProducts(db, [id]);
   return product ?? null;

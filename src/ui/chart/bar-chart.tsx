@@ -2,6 +2,7 @@ import { line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Path } from 'react-native-svg';
+import { useAfterPaint } from '../after-paint';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { makeStyles, useColors } from '../theme';
@@ -64,8 +65,10 @@ const useStyles = makeStyles((colors) => ({
 export function BarChart({ bars, ...frame }: Props): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  // Nobody sees the tap areas, and they take longer to make than all that is seen.
+  const tappable = useAfterPaint(bars);
   const columns = ({ x, top, width, height }: Plot): ReactNode =>
-    bars.map(
+    tappable?.map(
       ({ onPress }, index) =>
         onPress && (
           <Pressable
@@ -76,7 +79,7 @@ export function BarChart({ bars, ...frame }: Props): ReactNode {
             onPress={onPress}
             style={({ pressed }) => [
               styles.column,
-              { left: x(index / bars.length), top, width: width / bars.length, height },
+              { left: x(index / tappable.length), top, width: width / tappable.length, height },
               pressed && styles.pressed,
             ]}
           />
