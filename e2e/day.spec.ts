@@ -1,4 +1,6 @@
+import { addProduct, grams, logProduct } from '@test/support/foods';
 import { button, entry, field, foodRow, logFood, quickAdd, startAt, tab } from './support/diary';
+import { restorePrepared } from './support/prepared-diary';
 import { createProduct } from './support/products';
 import { expect, test } from './support/test';
 
@@ -144,4 +146,29 @@ test.describe('in Los Angeles', () => {
     await page.goto('/day/2027-01-06');
     await expect(entry(page, 'Tacos')).toBeVisible();
   });
+});
+
+test('a very long day shows every entry once it is scrolled, and so does a long list of foods', async ({
+  page,
+}) => {
+  await restorePrepared(page, async (store) => {
+    for (let number = 10; number < 90; number++) {
+      const product = await addProduct(store, { name: `Food ${number}` });
+      await logProduct(store, product, grams(100), { meal: number < 50 ? 'breakfast' : 'snack' });
+    }
+  });
+  await page.goto('/');
+  await expect(page.getByTestId('day-spend')).toHaveText('$64.00');
+  await expect(page.getByTestId('subtotal-snack')).toHaveText('$32.00');
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 100);
+  await expect(page.getByTestId('entry')).toHaveCount(80);
+
+  await button(page, 'Search foods').click();
+  await expect(foodRow(page, 'Food 89')).toBeVisible();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(foodRow(page, 'Food 10')).toBeInViewport({ timeout: 300 });
+  }).toPass();
 });

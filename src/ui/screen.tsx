@@ -16,6 +16,8 @@ export interface ScreenProps {
   readonly textOnly?: boolean;
   /** The content goes back to its top when this changes, as a day's does. */
   readonly resetKey?: string;
+  /** The content has moved from its top. */
+  readonly onScrolled?: () => void;
   /** The tab bar keeps clear of the home bar, so the screen above it need not. */
   readonly aboveTabBar?: boolean;
   /** Floats over the bottom of the content. */
@@ -44,6 +46,7 @@ export function Screen({
   scroll = true,
   textOnly,
   resetKey,
+  onScrolled,
   aboveTabBar,
   overlay,
   children,
@@ -86,6 +89,7 @@ export function Screen({
               scrollEventThrottle={100}
               onScroll={({ nativeEvent }) => {
                 isScrolled.current = nativeEvent.contentOffset.y > 0;
+                if (isScrolled.current) onScrolled?.();
               }}
               tabIndex={textOnly ? 0 : undefined}
               keyboardShouldPersistTaps="handled"

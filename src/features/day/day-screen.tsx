@@ -30,9 +30,10 @@ export const DaySheet = lazyPart(async () => (await import('./day-sheet')).DaySh
 interface ContentProps extends MealActions {
   readonly view: DayView;
   readonly today: DayKey;
+  readonly wasScrolled: boolean;
 }
 
-function DayContent({ view, today, onAdd, onSheet }: ContentProps): ReactNode {
+function DayContent({ view, today, wasScrolled, onAdd, onSheet }: ContentProps): ReactNode {
   const { t } = useTranslation();
   const { day, entries, targets, streak } = view;
   const counted = countedOn(entries, today);
@@ -51,7 +52,7 @@ function DayContent({ view, today, onAdd, onSheet }: ContentProps): ReactNode {
       />
       {day === today && targets.budgets.length === 0 && <BudgetPrompt onSetBudget={askBudget} />}
       {waiting.length > 0 && <WaitingPlan entries={waiting} />}
-      <Meals view={view} today={today} onAdd={onAdd} onSheet={onSheet} />
+      <Meals view={view} today={today} wasScrolled={wasScrolled} onAdd={onAdd} onSheet={onSheet} />
       {entries.length > 0 && (
         <Button kind="plain" icon={Copy} label={t('diary.copy.openDay')} onPress={copyDay} />
       )}
@@ -68,6 +69,7 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
   const [day, showDay] = useShownDay(params?.day, today);
   const view = useDay(day, today);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [scrolledDay, setScrolledDay] = useState<DayKey>();
 
   // These go by the day that was asked for, whose entries may be a moment behind.
   const add = useLatestCallback((meal: Meal) => go.to('AddEntry', { day, meal }));
@@ -81,6 +83,7 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
     <Page
       aboveTabBar
       resetKey={view?.day}
+      onScrolled={() => setScrolledDay(view?.day)}
       header={
         <DayHeader
           day={day}
@@ -93,7 +96,15 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
       }
       footer={<LogBar onLog={log} />}
     >
-      {view && <DayContent view={view} today={today} onAdd={add} onSheet={setSheet} />}
+      {view && (
+        <DayContent
+          view={view}
+          today={today}
+          wasScrolled={scrolledDay === view.day}
+          onAdd={add}
+          onSheet={setSheet}
+        />
+      )}
       {sheet && <DaySheet sheet={sheet} onDay={showDay} onClose={() => setSheet(null)} />}
     </Page>
   );

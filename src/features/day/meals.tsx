@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { DayKey } from '@/domain/days/day';
 import type { Entry } from '@/domain/diary/entry';
@@ -20,30 +20,38 @@ function rowsInSight(meal: Meal, entries: readonly Entry[], screenHeight: number
   return room > 0 ? Math.ceil(room / ROW) : null;
 }
 
+/** More than anyone usually logs in a day. */
+const LONG_DAY = 30;
+
 interface Props extends MealActions {
   readonly view: DayView;
   readonly today: DayKey;
+  readonly wasScrolled: boolean;
 }
 
-/** A new day paints what is on screen first, however long it is. What lies below follows in the next frame. */
-export function Meals({ view, ...card }: Props): ReactNode {
+/**
+ * A new day paints what is on screen first. What lies below follows in the next frame,
+ * or on a very long day once it is scrolled, so that no step or save pays for rows that nobody looks at.
+ */
+export function Meals({ view, wasScrolled, ...card }: Props): ReactNode {
   const { height } = useWindowDimensions();
   const painted = useAfterPaint(view);
+  const showsAll = useDeferredValue(wasScrolled) && wasScrolled;
   return MEALS.map((meal) => {
-    const mostRows = painted?.day === view.day ? undefined : rowsInSight(meal, view.entries, height);
-    const shown = mostRows === null ? painted : view;
+    const firstRows = painted?.day === view.day ? undefined : rowsInSight(meal, view.entries, height);
+    const shown = firstRows === null ? painted : view;
+    if (shown === undefined) return null;
+    const isCut = shown.entries.length > LONG_DAY && !showsAll;
     return (
-      shown && (
-        <MealCard
-          key={meal}
-          {...card}
-          day={shown.day}
-          meal={meal}
-          entries={shown.entries.filter((entry) => entry.meal === meal)}
-          mostRows={mostRows ?? undefined}
-          habits={shown.habits}
-        />
-      )
+      <MealCard
+        key={meal}
+        {...card}
+        day={shown.day}
+        meal={meal}
+        entries={shown.entries.filter((entry) => entry.meal === meal)}
+        mostRows={firstRows ?? (isCut ? (rowsInSight(meal, shown.entries, 1.5 * height) ?? 0) : undefined)}
+        habits={shown.habits}
+      />
     );
   });
 }
