@@ -22,6 +22,8 @@ jest.mock('@legendapp/list/react-native', () => ({
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
+  // The app runs on real timers and real SQLite, so its updates come outside `act` by design.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetAppGroup();
   await installFreshDevice();
 });

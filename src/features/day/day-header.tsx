@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useFormat } from '@/components/format/use-format';
 import { addDays, type DayKey, type DayRange } from '@/domain/days/day';
 import { Chip } from '@/ui/chip';
@@ -31,6 +32,8 @@ export function DayHeader({ day, shownDay, today, range, onDay, onCalendar }: Pr
   const { t } = useTranslation();
   const format = useFormat();
   const date = format.day(shownDay, shownDay.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
+  // With handlers that stay the same, a step redraws the date alone.
+  const step = useLatestCallback((days: number) => onDay(addDays(day, days)));
   return (
     <Row gap="xs">
       <Tap aria-label={t('diary.pickDate', { date })} style={styles.date} onPress={onCalendar}>
@@ -44,13 +47,13 @@ export function DayHeader({ day, shownDay, today, range, onDay, onCalendar }: Pr
           icon={ChevronLeft}
           label={t('diary.previousDay')}
           disabled={day <= range.from}
-          onPress={() => onDay(addDays(day, -1))}
+          onPress={() => step(-1)}
         />
         <IconButton
           icon={ChevronRight}
           label={t('diary.nextDay')}
           disabled={day >= range.to}
-          onPress={() => onDay(addDays(day, 1))}
+          onPress={() => step(1)}
         />
       </View>
     </Row>

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { hasSameData } from '@/components/store/same-data';
 import { EntryRow } from '@/components/diary/entry-row';
 import { totalsNote } from '@/components/diary/helping-text';
@@ -56,6 +57,7 @@ function MealView({ day, today, meal, entries, mostRows, habits, onAdd, onSheet 
   const isSettled = entries.length > 0 && day < addDays(today, -1);
   const suggestions = habits && !isSettled ? suggestionsFor(meal, entries, habits) : [];
   const note = totalsNote(totals, format, t);
+  const openOptions = useLatestCallback(() => onSheet({ kind: 'meal', meal, entries }));
   const openEntry = (entry: Entry): void => onSheet({ kind: 'entry', entry });
   const eatAll = (): void =>
     act(meal + day, t('diary.markedEaten', { count: waiting }), (tx) =>
@@ -91,7 +93,7 @@ function MealView({ day, today, meal, entries, mostRows, habits, onAdd, onSheet 
             icon={Ellipsis}
             tone="quiet"
             label={t('diary.mealOptions', { meal: name })}
-            onPress={() => onSheet({ kind: 'meal', meal, entries })}
+            onPress={openOptions}
           />
         )}
         <IconButton tonal icon={Plus} label={t(`diary.addTo.${meal}`)} onPress={() => onAdd(meal)} />

@@ -10,7 +10,9 @@ const ATTACH = 'ATTACH ? AS incoming';
 
 /** Never fails, so that it can be run without knowing how far earlier work got. */
 async function detach(sql: Sql): Promise<void> {
-  await Promise.allSettled([sql.execute('DETACH incoming')]);
+  const attached = `SELECT count(*) FROM pragma_database_list WHERE name = 'incoming'`;
+  if (await numberOf(sql, attached).catch(() => 1))
+    await Promise.allSettled([sql.execute('DETACH incoming')]);
 }
 
 export interface RestorePreview {
