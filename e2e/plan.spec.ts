@@ -50,6 +50,12 @@ test('a proposal is kept, swapped, excluded and accepted, and says what it misse
   await expect(page.getByTestId('week-summary')).toContainText(`${cost} planned`);
   await button(page, 'Undo').click();
   await expect(page.getByTestId('week-summary')).toContainText('$0.00 planned');
+
+  await button(page, 'Fill my plan').click();
+  await expect(button(page, 'Allow Rice again')).toBeVisible();
+  await expect(withRice).toHaveCount(0);
+  await button(page, 'Allow Rice again').click();
+  await expect(withRice.first()).toBeVisible();
 });
 
 test('a batch is spread, a meal moved and the week repeated, up to 30 days ahead', async ({ page }) => {

@@ -10,6 +10,7 @@ import { useRead } from '@/components/store/use-read';
 import { useToday } from '@/components/store/use-today';
 import { useSave } from '@/components/store/use-write';
 import { daysBetween, parseDay, type DayRange } from '@/domain/days/day';
+import { refKey } from '@/domain/food/food';
 import type { ProposedMeal } from '@/domain/planning/proposal';
 import { plannablePart } from '@/domain/planning/reach';
 import { mealCount } from '@/domain/planning/sittings';
@@ -44,7 +45,10 @@ function FillPlan({ range }: { range: DayRange }): ReactNode {
   }
 
   const count = mealCount(proposal.helpings);
-  if (count === 0 && wishes.kept.size + wishes.excludedFoods.size === 0 && !isWorking) {
+  const excluded = input.foods.filter(({ origin }) => wishes.excludedFoods.has(refKey(origin)));
+  // Where the user's own wishes may have emptied the proposal, they stay on show to be taken back.
+  const mayBeWished = wishes.kept.size > 0 || (excluded.length > 0 && proposal.scarceMeals.length > 0);
+  if (count === 0 && !mayBeWished && !isWorking) {
     return (
       <StackPage title={title}>
         <NothingToPropose proposal={proposal} />
@@ -75,7 +79,13 @@ function FillPlan({ range }: { range: DayRange }): ReactNode {
         </>
       }
     >
-      <ProposalSummary input={input} proposal={proposal} wishes={wishes} onRevise={revise} />
+      <ProposalSummary
+        input={input}
+        proposal={proposal}
+        wishes={wishes}
+        excluded={excluded}
+        onRevise={revise}
+      />
       {proposal.days.map((day) => (
         <ProposedDayCard
           key={day.day}

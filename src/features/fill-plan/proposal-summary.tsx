@@ -5,6 +5,7 @@ import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
 import { totalsOf } from '@/domain/diary/totals';
 import { refKey } from '@/domain/food/food';
+import type { PlanInput } from '@/domain/planning/request';
 import { allowFood } from '@/domain/planning/revisions';
 import { mealCount } from '@/domain/planning/sittings';
 import { Card } from '@/ui/card';
@@ -14,10 +15,13 @@ import { Text } from '@/ui/text';
 import { Total } from '@/ui/total';
 import { Verdict, type ProposalProps } from './verdict';
 
-export function ProposalSummary({ input, proposal, wishes, onRevise }: ProposalProps): ReactNode {
+interface Props extends ProposalProps {
+  readonly excluded: PlanInput['foods'];
+}
+
+export function ProposalSummary({ input, proposal, wishes, excluded, onRevise }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const excluded = input.foods.filter(({ origin }) => wishes.excludedFoods.has(refKey(origin)));
   return (
     <Card>
       <Column gap="none">

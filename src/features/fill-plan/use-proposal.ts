@@ -1,11 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { useServices } from '@/components/store/services';
 import type { Proposal } from '@/domain/planning/proposal';
 import { NO_WISHES, type PlanInput, type Wishes } from '@/domain/planning/request';
 import { steadied, type Revision } from '@/domain/planning/revisions';
+import type { Store } from '@/store/db/store';
 
 /** The screen gets the thread back about once a frame. Timers are too slow to wait for after every solve. */
 const SLICE_MS = 12;
+
+/** What was excluded holds for later proposals too, until the app is closed. */
+const exclusions = new WeakMap<Store, Wishes['excludedFoods']>();
 
 interface Solved {
   readonly input: PlanInput;
@@ -23,8 +28,12 @@ interface Proposing {
 
 export function useProposal(input: PlanInput | undefined): Proposing {
   const { showBoundary } = useErrorBoundary();
+  const { store } = useServices();
   const [asked, setAsked] = useState<{ revision: Revision; basis: Solved | null }>({
-    revision: { wishes: NO_WISHES, reopens: () => true },
+    revision: {
+      wishes: { ...NO_WISHES, excludedFoods: exclusions.get(store) ?? NO_WISHES.excludedFoods },
+      reopens: () => true,
+    },
     basis: null,
   });
   const [solved, setSolved] = useState<Solved | null>(null);
@@ -60,6 +69,9 @@ export function useProposal(input: PlanInput | undefined): Proposing {
     proposal: solved?.proposal ?? null,
     wishes: asked.revision.wishes,
     isWorking,
-    revise: (revision) => setAsked({ revision, basis: isWorking ? null : solved }),
+    revise: (revision) => {
+      exclusions.set(store, revision.wishes.excludedFoods);
+      setAsked({ revision, basis: isWorking ? null : solved });
+    },
   };
 }
