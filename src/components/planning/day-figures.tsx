@@ -10,7 +10,7 @@ import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-import type { Colors } from '@/ui/tokens';
+import { space, type Colors } from '@/ui/tokens';
 import { NUTRIENT_FILLS, STATUS_FILLS, STATUS_TONES } from '../diary/colors';
 import { dotted } from '../format/formatter';
 import { useFormat } from '../format/use-format';
@@ -26,7 +26,7 @@ interface FigureProps {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
   status: { maxWidth: '100%' },
   figures: { flexWrap: 'wrap' },
   figure: { flexGrow: 1, flexBasis: 76, minWidth: 'auto' },
@@ -86,7 +86,7 @@ export function DayFigures({ day, totals, targets }: Props): ReactNode {
   const caveats = dotted(
     unpriced > 0 && t('common.unpriced', { count: unpriced }),
     unknown.kcal + unknown.protein > 0 &&
-      t('plan.figures.unknown', { count: Math.max(unknown.kcal, unknown.protein) }),
+      t('diary.lacksNutrients', { count: Math.max(unknown.kcal, unknown.protein) }),
   );
   return (
     <Column gap="xs">

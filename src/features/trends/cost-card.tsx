@@ -41,7 +41,7 @@ function NothingToChart({ trend }: { trend: Trend }): ReactNode {
   return (
     <>
       <Text tone="quiet">{t('trends.needs.entries')}</Text>
-      <Button kind="tonal" label={t('trends.logMeal')} onPress={() => go.toSection('Day', { day })} />
+      <Button kind="tonal" label={t('diary.history.start')} onPress={() => go.toSection('Day', { day })} />
     </>
   );
 }

@@ -99,8 +99,8 @@ export const csv = {
       '{{count, number}} seltenere Mahlzeiten werden nach Name oder Uhrzeit zugeordnet, sonst den Snacks.',
   },
   problems: {
-    title_one: '{{count, number}} Zeile ist nicht lesbar und wird ausgelassen',
-    title_other: '{{count, number}} Zeilen sind nicht lesbar und werden ausgelassen',
+    title_one: '{{count, number}} unlesbare Zeile wird ausgelassen',
+    title_other: '{{count, number}} unlesbare Zeilen werden ausgelassen',
     showAll: 'Alle anzeigen',
     line: 'Zeile {{line, number}}: {{reason}}',
     brokenQuotes: 'Ein Anführungszeichen steht falsch, deshalb läuft diese Zeile in die folgenden hinein.',

@@ -2,7 +2,7 @@ export const diary = {
   previousDay: 'Vorheriger Tag',
   nextDay: 'Nächster Tag',
   pickDate: '{{date}}, Datum wählen',
-  goToDay: 'Gehe zu Tag',
+  goToDay: 'Datum wählen',
   previousMonth: 'Vorheriger Monat',
   nextMonth: 'Nächster Monat',
   previousYear: 'Vorheriges Jahr',

@@ -27,7 +27,7 @@ export const phone = {
   },
   privacy: {
     title: 'Datenschutz',
-    toData: 'Sichern oder exportieren',
+    toData: 'Backup oder Export',
     stays: {
       title: 'Dein Tagebuch bleibt auf diesem Gerät',
       text: 'Es gibt kein Konto, keinen Server, keine Werbung und keine Analyse. Der Entwickler erhält nichts. Suchbegriffe und Barcodes werden in Listen nachgeschlagen, die zur App gehören.',

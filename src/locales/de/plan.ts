@@ -15,8 +15,6 @@ export const plan = {
   figures: {
     ofEnergy: 'von {{goal}}',
     ofProtein: 'von {{goal}} Eiweiß',
-    unknown_one: 'Bei {{count, number}} Eintrag fehlen Nährwerte',
-    unknown_other: 'Bei {{count, number}} Einträgen fehlen Nährwerte',
   },
   week: {
     previous: 'Vorherige Woche',
@@ -100,7 +98,7 @@ export const plan = {
     },
   },
   swap: {
-    exclude: 'Vom ganzen Vorschlag ausschließen',
+    exclude: 'Von Vorschlägen ausschließen',
     excludeFood: '{{name}} ausschließen',
     swapFor: 'Tauschen gegen',
     noOthers:

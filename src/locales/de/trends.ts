@@ -15,7 +15,6 @@ export const trends = {
   perLoggedDay_other: 'pro Tag, bei {{count, number}} Tagen mit Einträgen',
   perDayBefore_one: 'im Zeitraum davor, bei {{count, number}} Tag mit Einträgen',
   perDayBefore_other: 'im Zeitraum davor, bei {{count, number}} Tagen mit Einträgen',
-  logMeal: 'Mahlzeit eintragen',
   charts: {
     cost: {
       day: 'Kosten pro Tag',
@@ -56,7 +55,7 @@ export const trends = {
   inAll_one: '{{amount}} insgesamt, an {{count, number}} Tag',
   inAll_other: '{{amount}} insgesamt, an {{count, number}} Tagen',
   spending: 'Wohin das Geld geht',
-  splits: { food: 'Essen', meal: 'Mahlzeit', place: 'Ort' },
+  splits: { food: 'Lebensmittel', meal: 'Mahlzeit', place: 'Ort' },
   atHome: 'Zu Hause',
   eatingOut: 'Auswärts',
   withoutPrice_one: '{{count, number}} ohne Preis',

@@ -12,8 +12,6 @@ export const plan = {
   figures: {
     ofEnergy: 'of {{goal}}',
     ofProtein: 'of {{goal}} protein',
-    unknown_one: '{{count, number}} entry lacks a nutrient',
-    unknown_other: '{{count, number}} entries lack a nutrient',
   },
   week: {
     previous: 'Previous week',
@@ -97,7 +95,7 @@ export const plan = {
     },
   },
   swap: {
-    exclude: 'Exclude from the whole proposal',
+    exclude: 'Exclude from proposals',
     excludeFood: 'Exclude {{name}}',
     swapFor: 'Swap for',
     noOthers: 'Nothing else is known for this meal yet. What you log or save will show up here.',

@@ -15,7 +15,6 @@ export const trends = {
   perLoggedDay_other: 'a day, over {{count, number}} logged days',
   perDayBefore_one: 'in the period before, over {{count, number}} logged day',
   perDayBefore_other: 'in the period before, over {{count, number}} logged days',
-  logMeal: 'Log a meal',
   charts: {
     cost: {
       day: 'Cost per day',

@@ -94,8 +94,8 @@ export const csv = {
       '{{count, number}} nombres de comida menos frecuentes se asignan por su texto o su hora, o si no, a Tentempiés.',
   },
   problems: {
-    title_one: '{{count, number}} fila no se puede leer y se omite',
-    title_other: '{{count, number}} filas no se pueden leer y se omiten',
+    title_one: '{{count, number}} fila ilegible se omite',
+    title_other: '{{count, number}} filas ilegibles se omiten',
     showAll: 'Mostrar todas',
     line: 'Línea {{line, number}}: {{reason}}',
     brokenQuotes: 'Hay unas comillas mal puestas, así que esta fila se mezcla con las siguientes.',

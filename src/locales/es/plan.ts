@@ -15,8 +15,6 @@ export const plan = {
   figures: {
     ofEnergy: 'de {{goal}}',
     ofProtein: 'de {{goal}} de proteínas',
-    unknown_one: 'Faltan nutrientes en {{count, number}} registro',
-    unknown_other: 'Faltan nutrientes en {{count, number}} registros',
   },
   week: {
     previous: 'Semana anterior',
@@ -100,7 +98,7 @@ export const plan = {
     },
   },
   swap: {
-    exclude: 'Excluir de toda la propuesta',
+    exclude: 'Excluir de las propuestas',
     excludeFood: 'Excluir {{name}}',
     swapFor: 'Cambiar por',
     noOthers: 'Aún no se conoce nada más para esta comida. Lo que registres o guardes aparecerá aquí.',

@@ -15,7 +15,6 @@ export const trends = {
   perLoggedDay_other: 'al día, en {{count, number}} días registrados',
   perDayBefore_one: 'el periodo anterior, en {{count, number}} día registrado',
   perDayBefore_other: 'el periodo anterior, en {{count, number}} días registrados',
-  logMeal: 'Registrar una comida',
   charts: {
     cost: {
       day: 'Coste por día',

@@ -23,11 +23,11 @@ export const diary = {
   budgetUsed: 'Budget utilisé',
   setBudget: 'Fixer un budget',
   budgetPrompt: {
-    title: 'Fixez un budget par jour',
+    title: 'Fixez un budget quotidien',
     text: 'Voyez d’un coup d’œil ce qu’il reste pour aujourd’hui. Vous pouvez le changer à tout moment.',
     start: 'Fixer le budget',
     later: 'Plus tard',
-    field: 'Budget par jour',
+    field: 'Budget quotidien',
     holds: 'Il s’applique dès aujourd’hui.',
   },
   lacksNutrients_one: 'Il manque un nutriment à {{count, number}} entrée',

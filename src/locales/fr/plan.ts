@@ -15,8 +15,6 @@ export const plan = {
   figures: {
     ofEnergy: 'sur {{goal}}',
     ofProtein: 'sur {{goal}} de protéines',
-    unknown_one: 'Il manque des nutriments à {{count, number}} entrée',
-    unknown_other: 'Il manque des nutriments à {{count, number}} entrées',
   },
   week: {
     previous: 'Semaine précédente',
@@ -100,7 +98,7 @@ export const plan = {
     },
   },
   swap: {
-    exclude: 'Exclure de toute la proposition',
+    exclude: 'Exclure des propositions',
     excludeFood: 'Exclure {{name}}',
     swapFor: 'Remplacer par',
     noOthers:

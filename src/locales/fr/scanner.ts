@@ -3,7 +3,7 @@ export const scanner = {
   again: 'Réutiliser {{digits}}',
   torch: 'Lampe',
   starting: 'Démarrage de l’appareil photo',
-  typeCode: 'Saisir un code-barres',
+  typeCode: 'Saisir le code',
   find: 'Chercher',
   notABarcode: 'Un code-barres compte 8 à 14 chiffres.',
   denied: {

@@ -4,9 +4,9 @@ export const settings = {
   zero: 'Saisissez plus de 0, ou laissez le champ vide.',
   budget: {
     title: 'Budget',
-    day: 'Budget par jour',
-    week: 'Budget par semaine',
-    month: 'Budget par mois',
+    day: 'Budget quotidien',
+    week: 'Budget hebdo',
+    month: 'Budget mensuel',
     note: 'Pour le coût de ce que vous mangez. Un changement s’applique dès aujourd’hui, et les jours passés gardent leur budget.',
   },
   goals: {

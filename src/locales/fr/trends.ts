@@ -15,7 +15,6 @@ export const trends = {
   perLoggedDay_other: 'par jour, sur {{count, number}} jours notés',
   perDayBefore_one: 'la période d’avant, sur {{count, number}} jour noté',
   perDayBefore_other: 'la période d’avant, sur {{count, number}} jours notés',
-  logMeal: 'Noter un repas',
   charts: {
     cost: {
       day: 'Coût par jour',
@@ -49,7 +48,7 @@ export const trends = {
     streakKey: 'Série',
     inStreak: 'fait partie de votre série',
     nothing: 'rien de noté',
-    noBudget: 'Fixez un budget par jour pour voir quels jours l’ont respecté.',
+    noBudget: 'Fixez un budget quotidien pour voir quels jours l’ont respecté.',
   },
   nutrition: 'Nutrition',
   aDay: '{{amount}} par jour',
