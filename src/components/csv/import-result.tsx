@@ -1,10 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { DayKey } from '@/domain/days/day';
 import type { ImportRow } from '@/store/db/schema/imports';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -13,10 +13,6 @@ import { Text } from '@/ui/text';
 import { useGo } from '../navigation/use-go';
 import { PriceOffer } from './price-offer';
 import { useUndoImport } from './use-undo-import';
-
-const SETTLE_MS = 400;
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
 
 export interface Imported {
   /** Null where nothing was new. */
@@ -40,12 +36,6 @@ export function ImportResult({
   const { t } = useTranslation();
   const go = useGo();
   const { error, undo } = useUndoImport(onClose);
-  // These buttons can appear right under the finger that pressed Import, and its second tap must not undo that.
-  const [isSettled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <Card>
       <Row top gap="md">
@@ -61,7 +51,7 @@ export function ImportResult({
       </Row>
       {record && <PriceOffer record={record} />}
       <Notice tone="danger" text={error} />
-      <Row style={!isSettled && styles.untouchable}>
+      <ButtonRow>
         <Button
           grow
           kind="tonal"
@@ -69,7 +59,7 @@ export function ImportResult({
           onPress={() => (lastDay ? go.toSection('Day', { day: lastDay }) : go.toSection('Products'))}
         />
         {record && <Button kind="plain" label={t('common.undo')} onPress={() => undo(record)} />}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
