@@ -46,6 +46,19 @@ test('so are the first day, and a diary that will not open', async ({ page }) =>
   await visit(page, inspect, 'damaged', DAMAGED);
 });
 
+test('German words stay whole where they are tightest', async ({ page }) => {
+  const { recipeId } = await restorePrepared(page, awkwardDiary);
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await until('Tagesbudget')(page);
+  const inspect = await inspector(page);
+  await visit(page, inspect, 'Recipe', { path: `/recipes/${recipeId}`, shows: '6 Portionen übrig' });
+  await visit(page, inspect, 'Pantry', {
+    ...TOURS.planning.Pantry,
+    dialogs: { 'stock-sheet': TOURS.planning.Pantry.dialogs['stock-sheet'] },
+  });
+});
+
 test('the tour leaves out no screen and no dialog', () => {
   const sources = (folder) =>
     readdirSync(folder, { recursive: true })

@@ -63,8 +63,8 @@ const SIZES = {
   large: { fontSize: 28, maxScale: LARGE_TEXT_MAX_SCALE },
 };
 const HEIGHT_AROUND_TEXT = 32;
-/** A suffix must leave room for what is typed. */
-const SUFFIX = { maxScale: 1.3, maxWidth: 140 };
+/** A suffix must leave room for what is typed, so one that is longer than "kcal" grows less. */
+const SUFFIX = { shortLength: 4, longMaxScale: 1.3, maxWidth: 140 };
 
 const styles = StyleSheet.create({
   large: { fontWeight: '700' },
@@ -100,8 +100,10 @@ export function Field({
   useAutoFocus(field, autoFocus);
   const { scheme, fontScale, textZoom } = useTheme();
   const { fontSize, maxScale } = SIZES[large ? 'large' : 'usual'];
+  const suffixLength = suffix?.length ?? 0;
+  const suffixMaxScale = suffixLength > SUFFIX.shortLength ? SUFFIX.longMaxScale : SIZES.usual.maxScale;
   const suffixWidth =
-    (suffix?.length ?? 0) * type.body.fontSize * CHARACTER_WIDTH * Math.min(fontScale, SUFFIX.maxScale);
+    suffixLength * type.body.fontSize * CHARACTER_WIDTH * Math.min(fontScale, suffixMaxScale);
   const note = error || hint;
   return (
     <Column gap="xs" grow={grow}>
@@ -151,7 +153,7 @@ export function Field({
         />
         {suffix !== undefined && (
           <Row style={styles.suffix}>
-            <Text tone="quiet" aria-hidden numberOfLines={1} maxFontSizeMultiplier={SUFFIX.maxScale}>
+            <Text tone="quiet" aria-hidden numberOfLines={1} maxFontSizeMultiplier={suffixMaxScale}>
               {suffix}
             </Text>
           </Row>

@@ -8,7 +8,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { Total } from '@/ui/total';
 import { CostLabel } from '../diary/cost-label';
-import { dotted } from '../format/formatter';
+import { dotted, UNKNOWN } from '../format/formatter';
 import { useFormat } from '../format/use-format';
 import type { Preview } from './use-csv-preview';
 
@@ -37,7 +37,7 @@ function EntryTotals({ entries }: Pick<Reading, 'entries'>): ReactNode {
         {NUTRIENTS.map((nutrient) => (
           <Column key={nutrient} gap="none">
             <Text variant="strong">
-              {format.nutrient(nutrient, unknown[nutrient] < entries.length ? nutrients[nutrient] : null)}
+              {unknown[nutrient] < entries.length ? format.nutrient(nutrient, nutrients[nutrient]) : UNKNOWN}
             </Text>
             <Text variant="note">
               {nutrient === 'kcal' ? format.nutrientLabel(nutrient) : t(`common.nutrientsShort.${nutrient}`)}

@@ -9,7 +9,7 @@ interface Props {
   readonly oneLine?: boolean;
 }
 
-export function MealChoices({ value, onChange, oneLine = true }: Props): ReactNode {
+export function MealChoices({ value, onChange, oneLine }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Choices

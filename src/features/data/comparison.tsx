@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/format/use-format';
 import type { Summary } from '@/store/backup/summary';
 import { Column, Row } from '@/ui/layout';
 import { useTableStyles } from '@/ui/table-styles';
 import { Text } from '@/ui/text';
+import { type } from '@/ui/tokens';
 
 const LINES = ['entries', 'products', 'recipes', 'trips', 'firstDay', 'lastDay', 'currencyCode'] as const;
+
+// Two dates at the usual size would not fit beside their name on a small phone.
+const styles = StyleSheet.create({ date: { fontSize: type.label.fontSize } });
 
 /** The diary as it is beside the diary as it would be. What changes is set in bold. */
 export function Comparison({ before, after }: { before: Summary; after: Summary }): ReactNode {
@@ -42,6 +47,7 @@ export function Comparison({ before, after }: { before: Summary; after: Summary 
           before: textOf(before, line),
           after: textOf(after, line),
         };
+        const figure = [table.figure, line.endsWith('Day') && styles.date];
         return (
           <Row
             key={line}
@@ -53,10 +59,10 @@ export function Comparison({ before, after }: { before: Summary; after: Summary 
             aria-label={t('storage.preview.spoken', texts)}
           >
             <Text style={table.name}>{texts.name}</Text>
-            <Text tone="quiet" style={table.figure}>
+            <Text tone="quiet" style={figure}>
               {texts.before}
             </Text>
-            <Text variant={texts.before === texts.after ? 'body' : 'strong'} style={table.figure}>
+            <Text variant={texts.before === texts.after ? 'body' : 'strong'} style={figure}>
               {texts.after}
             </Text>
           </Row>

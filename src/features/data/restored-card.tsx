@@ -9,6 +9,7 @@ import { WorkProgress } from '@/components/work/work-progress';
 import { restoreCopy } from '@/store/backup/restore';
 import type { Copy } from '@/store/db/copies';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -52,10 +53,10 @@ export function RestoredCard({ entries, safetyCopy, onUndone }: Props): ReactNod
       </Row>
       <Notice tone="danger" text={error} />
       {work.done === null ? (
-        <Row>
+        <ButtonRow>
           <Button grow kind="tonal" label={t('storage.restored.open')} onPress={() => go.toSection('Day')} />
           <Button kind="plain" label={t('common.undo')} onPress={undo} />
-        </Row>
+        </ButtonRow>
       ) : (
         <WorkProgress label={t('storage.restored.undoing')} done={work.done} onCancel={work.cancel} />
       )}

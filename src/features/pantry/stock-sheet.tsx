@@ -12,7 +12,7 @@ import { addProductToList } from '@/store/shopping/list-commands';
 import type { PantryItem } from '@/store/stock/pantry';
 import { markUsedUp, setAmountLeft, throwAway, undoStockCorrection } from '@/store/stock/stock-commands';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
@@ -91,10 +91,10 @@ export function StockSheet({
     <>
       <Notice tone="danger" text={error} />
       {all && (
-        <Row>
+        <ButtonRow>
           <Button grow kind="tonal" label={t('shopping.pantry.usedUp')} onPress={usedUp} />
           <Button grow kind="tonal" label={t('shopping.pantry.thrownAway')} onPress={thrownAway} />
-        </Row>
+        </ButtonRow>
       )}
       <Button label={t(all ? 'shopping.pantry.left' : 'common.add')} onPress={left} />
     </>

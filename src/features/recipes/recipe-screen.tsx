@@ -18,9 +18,9 @@ import { cookBatch, uncookBatch } from '@/store/recipes/batch-commands';
 import { loadOpenBatches } from '@/store/recipes/batch-queries';
 import { loadRecipe } from '@/store/recipes/recipe-queries';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { BackToRecipes } from './back-to-recipes';
 import { BatchesCard } from './batches-card';
@@ -64,10 +64,10 @@ function RecipePage({ recipe }: { recipe: Recipe }): ReactNode {
         />
       }
       footer={
-        <Row>
+        <ButtonRow>
           <Button grow kind="tonal" icon={Plus} label={t('recipes.log')} onPress={() => setSlot(slotNow())} />
           <Button grow icon={CookingPot} label={t('recipes.cook')} onPress={cook} />
-        </Row>
+        </ButtonRow>
       }
     >
       {batches.length > 0 && <BatchesCard batches={batches} />}

@@ -15,6 +15,7 @@ import { shareText } from '@/platform/share-text';
 import { loadShoppingList, type StoredList } from '@/store/shopping/list-queries';
 import { useAfterPaint } from '@/ui/after-paint';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
@@ -73,10 +74,10 @@ export function ShoppingScreen(): ReactNode {
       </Row>
     </>
   ) : (
-    <Row>
+    <ButtonRow>
       <Button grow kind="tonal" {...scan} />
       <Button grow {...add} />
-    </Row>
+    </ButtonRow>
   );
   return (
     <TabPage actions={actions} footer={footer}>

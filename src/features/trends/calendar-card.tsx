@@ -21,17 +21,20 @@ import { Tag } from '@/ui/tag';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
-import { TOUCH } from '@/ui/tokens';
+import { TOUCH, type } from '@/ui/tokens';
 import { BUDGET_STATUSES, statusOfBar } from './trend-text';
 
 const MARKS = { within: Check, close: EqualApproximately, over: ChevronsUp };
 
-const useStyles = makeStyles((colors) => ({
+/** Beyond this, two digits would not fit a seventh of a small phone. */
+const MAX_FONT_SCALE = 2;
+
+const useStyles = makeStyles((colors, fontScale) => ({
   // As wide as its grid, which on the narrowest phones is wider than the other cards.
   card: { width: '100%', minWidth: 7 * TOUCH, alignSelf: 'center' },
   day: { paddingTop: 3, justifyContent: 'flex-start' },
   tile: {
-    height: 40,
+    height: 21 + type.label.lineHeight * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
     marginHorizontal: 3,
     marginBottom: 2,
     alignItems: 'center',
@@ -83,7 +86,7 @@ export function CalendarCard({ trend }: { trend: Trend }): ReactNode {
             day === today && styles.today,
           ]}
         >
-          <Text variant="label" tone={bar?.entries ? 'text' : 'quiet'} maxFontSizeMultiplier={1.3}>
+          <Text variant="label" tone={bar?.entries ? 'text' : 'quiet'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {Number(day.slice(8))}
           </Text>
           {status && <Icon shape={MARKS[status]} tone={STATUS_TONES[status]} size={13} />}

@@ -20,6 +20,8 @@ interface Props {
 
 const useStyles = makeStyles((colors) => ({
   slots: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: space.sm },
+  // Four slots that do not fit one line wrap two by two.
+  pair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   slot: {
     flexGrow: 1,
     alignItems: 'center',
@@ -38,20 +40,25 @@ export function EmptySlots({ day, dayName, meals }: Props): ReactNode {
   const styles = useStyles();
   const go = useGo();
   if (meals.length === 0) return null;
+  const pairs = meals.length === 4 ? [meals.slice(0, 2), meals.slice(2)] : [meals];
   return (
     <View style={styles.slots}>
-      {meals.map((meal) => (
-        <Tap
-          key={meal}
-          aria-label={t(`plan.day.add.${meal}`, { day: dayName })}
-          style={[styles.slot, meals.length <= 2 && styles.wide]}
-          onPress={() => go.to('AddEntry', { day, meal })}
-        >
-          <Icon shape={Plus} tone="accent" size={16} />
-          <Text variant="note" tone="text">
-            {t(`common.meals.${meal}`)}
-          </Text>
-        </Tap>
+      {pairs.map((pair) => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map((meal) => (
+            <Tap
+              key={meal}
+              aria-label={t(`plan.day.add.${meal}`, { day: dayName })}
+              style={[styles.slot, meals.length <= 2 && styles.wide]}
+              onPress={() => go.to('AddEntry', { day, meal })}
+            >
+              <Icon shape={Plus} tone="accent" size={16} />
+              <Text variant="note" tone="text">
+                {t(`common.meals.${meal}`)}
+              </Text>
+            </Tap>
+          ))}
+        </View>
       ))}
     </View>
   );

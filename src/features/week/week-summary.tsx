@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { STATUS_FILLS, STATUS_TONES } from '@/components/diary/colors';
 import { dotted } from '@/components/format/formatter';
 import { useFormat } from '@/components/format/use-format';
@@ -19,6 +20,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { Total } from '@/ui/total';
 import { RepeatSheet } from './repeat-sheet';
 
@@ -27,6 +29,8 @@ interface Props {
   readonly targets: TargetHistory;
   readonly reach: DayRange;
 }
+
+const styles = StyleSheet.create({ dates: { paddingVertical: space.sm } });
 
 export function WeekSummary({ week: { range, entries }, targets, reach }: Props): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +45,7 @@ export function WeekSummary({ week: { range, entries }, targets, reach }: Props)
   return (
     <Card rows testID="week-summary">
       <Row gap="none">
-        <Text variant="heading" role="heading" aria-level={2} aria-live="polite" grow>
+        <Text variant="heading" role="heading" aria-level={2} aria-live="polite" grow style={styles.dates}>
           {format.dayRange(range)}
         </Text>
         <IconButton
