@@ -42,7 +42,7 @@ export const common = {
   nutrients: { kcal: 'Calorías', protein: 'Proteínas', carbs: 'Carbohidratos', fat: 'Grasas' },
   nutrientsShort: { protein: 'Proteínas', carbs: 'Hidratos', fat: 'Grasas' },
   energy: 'Energía',
-  status: { within: 'Dentro del límite', close: 'Cerca del límite', over: 'Límite superado' },
+  status: { within: 'En presupuesto', close: 'Presupuesto justo', over: 'Sobre presupuesto' },
   left: 'Quedan {{amount}}',
   overBy: '{{amount}} de más',
   tabs: { day: 'Día', plan: 'Plan', foods: 'Alimentos', history: 'Historial', settings: 'Ajustes' },
