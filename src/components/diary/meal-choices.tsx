@@ -6,14 +6,12 @@ import { Choices } from '@/ui/choices';
 interface Props {
   readonly value: Meal | null;
   readonly onChange: (meal: Meal) => void;
-  readonly oneLine?: boolean;
 }
 
-export function MealChoices({ value, onChange, oneLine }: Props): ReactNode {
+export function MealChoices({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Choices
-      oneLine={oneLine}
       label={t('common.meal')}
       options={MEALS}
       labelOf={(meal) => t(`common.meals.${meal}`)}

@@ -22,7 +22,7 @@ const HEADINGS = {
   deleted: 'deleted',
   brand: 'brand,marke,marque,marca',
   barcode: 'barcode,ean,upc,gtin,code barres,codigo de barras',
-  packCount: 'package size,pack size,size,packungsgrosse',
+  packCount: 'package size,pack size,size,packungsgrosse,taille du paquet,tamano del paquete',
   shop: 'shop,store,geschaft,laden,magasin,tienda',
   servingCount: 'serving size,portionsgrosse',
   servingUnit: 'serving unit',

@@ -275,3 +275,13 @@ describe('products', () => {
     expect(await withOats(from, to)).toMatchObject({ column, reason });
   });
 });
+
+test.each(['Name;Packungsgröße', 'Nom;Taille du paquet', 'Nombre;Tamaño del paquete'])(
+  'a product list is known by the headings that its messages ask for: %s',
+  async (header) => {
+    const { products, problems } = await readCsv(rows(header, 'Rice;500 g'));
+    expect(problems).toEqual([]);
+    expect(products).toEqual((await readCsv(rows('name;package size', 'Rice;500 g'))).products);
+    expect(products).toHaveLength(1);
+  },
+);

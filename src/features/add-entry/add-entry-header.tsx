@@ -57,7 +57,6 @@ export function AddEntryHeader({ slot, way, onMeal, onWay, onDone }: Props): Rea
       </Row>
       {isChoosingMeal && (
         <MealChoices
-          oneLine={false}
           value={slot.meal}
           onChange={(meal) => {
             onMeal(meal);

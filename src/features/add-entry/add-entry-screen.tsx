@@ -22,7 +22,7 @@ import { productChoice, type Product } from '@/domain/food/product';
 import { logFood, logInSlot } from '@/store/diary/entry-commands';
 import { loadSavedMeals, type SavedMeal } from '@/store/diary/saved-meals';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { lazyPart } from '@/ui/lazy-part';
 import { useIsNarrow } from '@/ui/room';
 import { AddEntryHeader, WAYS, type Way } from './add-entry-header';
@@ -81,7 +81,7 @@ export function AddEntryScreen({ route: { params = {} } }: ScreenProps<'AddEntry
       header={<AddEntryHeader slot={slot} way={way} onMeal={setMeal} onWay={changeWay} onDone={go.back} />}
       footer={
         way !== 'scan' && (
-          <Row>
+          <ButtonRow>
             <Button
               grow
               kind="tonal"
@@ -96,7 +96,7 @@ export function AddEntryScreen({ route: { params = {} } }: ScreenProps<'AddEntry
               label={t('diary.quickAdd')}
               onPress={() => setSheet({ kind: 'quickAdd' })}
             />
-          </Row>
+          </ButtonRow>
         )
       }
     >

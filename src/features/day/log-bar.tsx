@@ -19,8 +19,14 @@ const WAYS = [
 
 export type LogWay = (typeof WAYS)[number]['way'];
 
-const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', paddingHorizontal: space.sm, borderRadius: 26, backgroundColor: colors.bar },
+const useStyles = makeStyles((colors, fontScale) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: fontScale > 1.15 ? 'wrap' : 'nowrap',
+    paddingHorizontal: space.sm,
+    borderRadius: 26,
+    backgroundColor: colors.bar,
+  },
   way: {
     flexGrow: 1,
     flexShrink: 1,

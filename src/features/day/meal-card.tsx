@@ -83,7 +83,7 @@ function MealView({ day, today, meal, entries, mostRows, habits, onAdd, onSheet 
             )
           }
         >
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
             {name}
           </Text>
           {note !== '' && <Text variant="note">{note}</Text>}

@@ -25,11 +25,11 @@ export const csv = {
     notUtf8:
       'No es una copia de seguridad ni un CSV en UTF-8, así que su texto saldría ilegible. Ábrelo en una hoja de cálculo, elige Guardar como y luego «CSV UTF-8».',
     noHeader:
-      'No es una copia de seguridad ni una tabla que la app conozca. Un diario necesita una fila de encabezados con «fecha» y «nombre», y una lista de productos, con «nombre» y «package size».',
+      'No es una copia de seguridad ni una tabla que la app conozca. Un diario necesita una fila de encabezados con «fecha» y «nombre», y una lista de productos, con «nombre» y «tamaño del paquete».',
     noNameColumn:
       'No tiene una columna con los nombres de los alimentos. Ponle a esa columna el encabezado «nombre».',
     noDateColumn:
-      'No tiene una columna de fechas. Ponle a esa columna el encabezado «fecha». Una lista de productos necesita «package size» y no debe tener «comida».',
+      'No tiene una columna de fechas. Ponle a esa columna el encabezado «fecha». Una lista de productos necesita «tamaño del paquete» y no debe tener «comida».',
     dailyTotals:
       'Contiene totales diarios, pero no alimentos. Elige el archivo con los registros o las raciones.',
     tooLarge: 'Ocupa más de {{megabytes, number}} MB. Divídelo en archivos más pequeños.',

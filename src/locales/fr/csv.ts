@@ -24,10 +24,10 @@ export const csv = {
     notUtf8:
       'Ce n’est ni une sauvegarde ni un fichier CSV en UTF-8 : son texte serait illisible. Ouvrez-le dans un tableur, choisissez Enregistrer sous, puis « CSV UTF-8 ».',
     noHeader:
-      'Ce n’est ni une sauvegarde ni un tableau connu de l’app. Il faut à un journal une ligne d’en-têtes avec « date » et « nom », et à une liste de produits « nom » et « package size ».',
+      'Ce n’est ni une sauvegarde ni un tableau connu de l’app. Il faut à un journal une ligne d’en-têtes avec « date » et « nom », et à une liste de produits « nom » et « taille du paquet ».',
     noNameColumn: 'Il n’a pas de colonne de noms d’aliments. Donnez à cette colonne l’en-tête « nom ».',
     noDateColumn:
-      'Il n’a pas de colonne de dates. Donnez à cette colonne l’en-tête « date ». Une liste de produits doit avoir « package size » et pas de colonne « repas ».',
+      'Il n’a pas de colonne de dates. Donnez à cette colonne l’en-tête « date ». Une liste de produits doit avoir « taille du paquet » et pas de colonne « repas ».',
     dailyTotals:
       'Il contient des totaux par jour, mais aucun aliment. Choisissez plutôt le fichier des entrées ou des portions.',
     tooLarge: 'Il dépasse {{megabytes, number}} Mo. Divisez-le en fichiers plus petits.',

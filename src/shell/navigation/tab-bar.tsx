@@ -31,8 +31,8 @@ const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.card },
   tabs: { minHeight: HEIGHT, flexDirection: 'row', width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   // A long name, such as "Einstellungen", takes its room from the short ones.
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: 48, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: radius.pill },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: { paddingHorizontal: 12, paddingVertical: 4, borderRadius: radius.pill },
   current: { backgroundColor: colors.accentSoft },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 }));
