@@ -1,4 +1,4 @@
-import { addProduct } from '@test/support/foods';
+import { addProduct, grams, logProduct } from '@test/support/foods';
 import { button, entry, field, foodRow, tab } from './support/diary';
 import { restorePrepared } from './support/prepared-diary';
 import { expect, test } from './support/test';
@@ -69,6 +69,15 @@ test('an entry is logged, edited, deleted and brought back by keyboard alone', a
   await page.clock.fastForward(20_000);
   await page.keyboard.press('Enter');
   await expect(announced).toHaveText('$1.00');
+});
+
+test('the focus leaves a tab that the browser’s Back has covered', async ({ page }) => {
+  await restorePrepared(page, async (store) => logProduct(store, await addProduct(store), grams(100)));
+  await page.goto('/history');
+  await activate(page, page.getByTestId('history-day'));
+  await expect(page.getByRole('main').filter({ has: page.getByTestId('day-title') })).toBeFocused();
+  await page.goBack();
+  await expect(page.getByTestId('history-day')).toBeFocused();
 });
 
 test('the Tab key goes through a long list in order, and never into a tab that was left', async ({

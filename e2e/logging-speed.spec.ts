@@ -69,6 +69,34 @@ test('searching for two foods, each with its own amount, takes 6', async ({ page
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('foods that are entered faster than the diary answers are all logged, even after Done', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const post = Worker.prototype.postMessage;
+    const held = [];
+    Worker.prototype.postMessage = function (...message) {
+      if (window.isBusy) held.push(() => post.apply(this, message));
+      else post.apply(this, message);
+    };
+    window.catchUp = () => {
+      window.isBusy = false;
+      held.forEach((send) => send());
+    };
+  });
+  await page.reload();
+  await button(page, 'Search foods').click();
+  await expect(page.getByTestId('food-row')).toHaveCount(2);
+  await page.evaluate(() => (window.isBusy = true));
+  await field(page, 'Search foods').fill('oats 6g');
+  await field(page, 'Search foods').fill('oats 60g');
+  await button(page, 'Log Rolled oats').click();
+  await page.keyboard.type('1/2 cup rice\n2 eggs\n');
+  await button(page, 'Done').click();
+  await page.evaluate(() => window.catchUp());
+  await expectStored(page, 'lunch', [OATS, /^Rice.*1\/2 cup/, EGGS]);
+});
+
 test('a quick add takes 3, and 5 with calories', async ({ page }) => {
   const first = person(page);
   await first.tap(button(page, 'Quick add'));

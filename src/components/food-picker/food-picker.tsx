@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Quantity } from '@/domain/amounts/quantity';
@@ -15,9 +16,8 @@ import { Field } from '@/ui/field';
 import { LongList } from '@/ui/long-list';
 import { Spinner } from '@/ui/spinner';
 import { PickerRowView } from './picker-row';
-import { orderKeeper, savedRows, searchRows, type PickerRow } from './picker-rows';
-import { useFoodSearch } from './use-food-search';
-import { useOwnFoods } from './use-own-foods';
+import type { PickerRow } from './picker-rows';
+import { useFoodSearch, type FirstRow } from './use-food-search';
 
 export interface FoodPickerProps {
   readonly filter?: (food: OwnFood) => boolean;
@@ -43,7 +43,10 @@ export interface FoodPickerProps {
 
 const anyFood = (): boolean => true;
 const NO_MEALS: readonly SavedMeal[] = [];
-const NO_BUILT_IN = { generic: [], branded: [] };
+
+function takesTypedAmount(row: PickerRow): boolean {
+  return row.kind === 'food' && row.typed !== null && canLog(row.choice.food, row.typed);
+}
 
 /** One search over the user's foods and the built-in ones. With nothing typed it lists the user's own. */
 export function FoodPicker({
@@ -62,41 +65,51 @@ export function FoodPicker({
   const { t } = useTranslation();
   const field = useRef<Focusable>(null);
   const [text, setText] = useState('');
-  const enterWaits = useRef(false);
-
-  const [listed, showMore] = useOwnFoods();
-  const { query, builtIn, found, isCurrent } = useFoodSearch(text, listed);
-  const [inOrder] = useState(orderKeeper);
-  const meals = savedMeals?.meals ?? NO_MEALS;
-  const saved = useMemo(() => inOrder((listed ?? []).filter(filter)), [inOrder, listed, filter]);
-  const searched = useMemo(() => {
-    const dishes = saved.filter(({ origin }) => origin.kind !== 'product');
-    return inOrder([...dishes, ...(found?.products ?? []).filter(filter)]);
-  }, [inOrder, saved, found, filter]);
-  const shownQuery = query.words !== '' && found?.query.words ? found.query : null;
-  const { generic, branded } = builtIn;
-  const rows = useMemo(
-    () =>
-      shownQuery ? searchRows(shownQuery, searched, meals, { generic, branded }) : savedRows(saved, meals),
-    [shownQuery, searched, saved, meals, generic, branded],
-  );
+  const { showBoundary } = useErrorBoundary();
+  const search = useFoodSearch(text, savedMeals?.meals ?? NO_MEALS, filter);
+  const { query, rows } = search;
 
   const open = useLatestCallback((row: PickerRow): void => {
     if (row.kind === 'meal') savedMeals?.onOpen(row.meal);
     else onOpen(row.choice, row.typed);
   });
 
-  const quickPick = useLatestCallback((row: PickerRow): void => {
+  function take(row: PickerRow): void {
     if (row.kind === 'meal') return savedMeals?.onQuickPick(row.meal);
     const quantity = row.typed ?? row.choice.food.serving;
     // The sheet can say what is wrong with an amount, where a guess would log the wrong one.
-    if (!onQuickPick || !canLog(row.choice.food, quantity)) return open(row);
-    onQuickPick(row.choice, quantity);
-    if (row.typed) {
-      setText('');
-      field.current?.focus();
-    }
+    if (onQuickPick && canLog(row.choice.food, quantity)) onQuickPick(row.choice, quantity);
+    else open(row);
+  }
+
+  function startAfresh(): void {
+    setText('');
+    field.current?.focus();
+  }
+
+  const quickPick = useLatestCallback((row: PickerRow): void => {
+    take(row);
+    if (takesTypedAmount(row)) startAfresh();
   });
+
+  const choose = useLatestCallback(({ query: { words }, row }: FirstRow): void => {
+    if (row === undefined) onCreate?.(words);
+    else if (takesTypedAmount(row)) take(row);
+    else open(row);
+  });
+
+  // Whoever types on, or leaves, before the rows have settled still gets what they entered, in their order.
+  const entered = useRef<Promise<void>>(Promise.resolve());
+  function enter(): void {
+    if (query.words === '') return;
+    const [row] = rows;
+    const first = search.isSettled ? { query, row } : search.findFirst();
+    entered.current = Promise.all([first, entered.current])
+      .then(([found]) => choose(found))
+      .catch(showBoundary);
+    const logsAtOnce = search.isSettled ? row && takesTypedAmount(row) : query.amount;
+    if (onQuickPick && logsAtOnce) startAfresh();
+  }
 
   const plus = onQuickPick && quickPick;
   const renderRow = useCallback(
@@ -112,36 +125,16 @@ export function FoodPicker({
     [hideFigures, quickLabel, open, plus],
   );
 
-  const [first] = rows;
-  const isSettled = isCurrent && !builtIn.genericLoading && (first !== undefined || !builtIn.loading);
-  function enter(): void {
-    if (query.words === '') return;
-    // Built-in rows may still be those of an earlier text, so only one of the user's own is taken at once.
-    enterWaits.current =
-      !isCurrent || (!isSettled && searchRows(query, searched, meals, NO_BUILT_IN).length === 0);
-    if (enterWaits.current) return;
-    if (first === undefined) onCreate?.(query.words);
-    else if (first.kind === 'food' && first.typed) quickPick(first);
-    else open(first);
-  }
-  const enterAgain = useEffectEvent(enter);
-  useEffect(() => {
-    if (enterWaits.current) enterAgain();
-  }, [isCurrent, isSettled]);
-
-  // The list goes by the search that it shows, so that a keystroke renders the field alone.
-  const shownWords = shownQuery?.words ?? '';
-  const create = onCreate && shownWords !== '' && (
+  const { words } = query;
+  const create = onCreate && words !== '' && (
     <Button
       kind="tonal"
       icon={Plus}
-      label={createLabel?.(shownWords) ?? t('diary.picker.create', { name: shownWords })}
-      onPress={() => onCreate(shownWords)}
+      label={createLabel?.(words) ?? t('diary.picker.create', { name: words })}
+      onPress={() => onCreate(words)}
     />
   );
-  const isSearching = first === undefined && builtIn.loading;
-  const isEmpty = first === undefined && isSettled;
-  const empty = shownWords === '' ? 'empty' : 'noMatch';
+  const empty = words === '' ? 'empty' : 'noMatch';
   return (
     <>
       <Field
@@ -153,7 +146,6 @@ export function FoodPicker({
         placeholder={t(hideFigures ? 'diary.searchFoods' : 'diary.picker.placeholder')}
         value={text}
         onChangeText={(typed) => {
-          enterWaits.current = false;
           setText(typed);
           onType?.();
         }}
@@ -162,15 +154,15 @@ export function FoodPicker({
       <LongList
         bare={!onPage}
         items={rows}
-        resetKey={shownWords}
-        onEndReached={shownQuery ? undefined : showMore}
+        resetKey={words}
+        onEndReached={words === '' ? search.showMore : undefined}
         keyOf={({ key }) => key}
         renderItem={renderRow}
         header={createLabel && create ? create : undefined}
         footer={
           <>
-            {isSearching && <Spinner label={t('diary.picker.searching')} />}
-            {isEmpty && (
+            {rows.length === 0 && search.isLoadingLists && <Spinner label={t('diary.picker.searching')} />}
+            {rows.length === 0 && search.isSettled && (
               <EmptyState
                 icon={Search}
                 title={t(`diary.picker.${empty}Title`)}

@@ -5,7 +5,7 @@ import type { OwnFood } from '@/domain/food/own-food';
 import { adoptedAmong, bestMatches } from '@/domain/search/own-matches';
 import { searchByName } from '@/domain/search/search-by-name';
 import type { SavedMeal } from '@/store/diary/saved-meals';
-import type { BuiltInMatches } from '../reference/use-built-in-search';
+import type { BuiltInRows } from '../reference/use-built-in-search';
 
 type Heading = 'regulars' | 'leftovers' | 'meals' | 'recent' | 'yours' | 'generic' | 'branded';
 
@@ -77,7 +77,7 @@ export function searchRows(
   query: FoodQuery,
   foods: readonly OwnFood[],
   meals: readonly SavedMeal[],
-  builtIn: Pick<BuiltInMatches, 'generic' | 'branded'>,
+  builtIn: BuiltInRows,
 ): PickerRow[] {
   const { words, amount } = query;
   const own = bestMatches([...foods.filter(isLeftover), ...foods.filter((food) => !isLeftover(food))], query);
@@ -87,7 +87,7 @@ export function searchRows(
     ...own,
     ...builtIn.generic.slice(0, CLOSE_MATCHES).flatMap((choice) => productOf(choice) ?? []),
   ]);
-  const fresh = (choices: BuiltInMatches['generic']): PickerRow[] => {
+  const fresh = (choices: BuiltInRows['generic']): PickerRow[] => {
     const foodsFound = new Set(choices.map((choice) => productOf(choice) ?? choice));
     yours.forEach((food) => foodsFound.delete(food));
     return [...foodsFound].map((choice) => foodRow(choice, amount));

@@ -48,7 +48,10 @@ export function useQuantityDraft(food: Food, asked?: Quantity | null): QuantityD
     error: problem && format.problem(problem, `${format.number(MAX_COUNT)} ${format.measure(food.unit)}`),
     notice:
       asked && !amountOf(food, asked)
-        ? t('diary.quantity.cannotConvert', { name: food.name, quantity: format.quantity(asked) })
+        ? t(`diary.quantity.${food.serving.measure === 'portion' ? 'cannotConvertDish' : 'cannotConvert'}`, {
+            name: food.name,
+            quantity: format.quantity(asked),
+          })
         : null,
     fieldRef,
     setText: setTyped,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { BuiltInRef, FoodChoice } from '@/domain/food/food';
 import type { EverydayFood } from '@/domain/reference/everyday-food';
 import { openList } from '@/platform/reference';
@@ -9,9 +9,12 @@ import { usePreferences } from '../format/use-format';
 
 type Rows = readonly FoodChoice<BuiltInRef>[];
 
-export interface BuiltInMatches {
+export interface BuiltInRows {
   readonly generic: Rows;
   readonly branded: Rows;
+}
+
+export interface BuiltInMatches extends BuiltInRows {
   /** Some rows are still those of an earlier text. */
   readonly loading: boolean;
   /** The generic rows are. They never wait for the list of products. */
@@ -31,7 +34,20 @@ function everydayFoodsFor(audience: Audience): Promise<EverydayFood[]> {
   return everyday.foods;
 }
 
+async function searchAllGeneric(audience: Audience, query: string): Promise<Rows> {
+  return searchGeneric(openList, await everydayFoodsFor(audience), query);
+}
+
 const searchAllBranded = (query: string): Promise<Rows> => searchBranded(openList, query);
+
+/** The first of the two lists that has a match, for one search that is not followed as it is typed. */
+export async function findBuiltIn(audience: Audience, query: string): Promise<BuiltInRows> {
+  const generic = await searchAllGeneric(audience, query).catch(() => NO_ROWS);
+  return {
+    generic,
+    branded: generic.length > 0 ? NO_ROWS : await searchAllBranded(query).catch(() => NO_ROWS),
+  };
+}
 
 /** One search runs at a time, and texts that were typed over meanwhile are skipped. A failure finds nothing. */
 function useLatestRows(search: (query: string) => Promise<Rows>, query: string): [Rows, boolean] {
@@ -55,12 +71,11 @@ function useLatestRows(search: (query: string) => Promise<Rows>, query: string):
 export function useBuiltInSearch(text: string): BuiltInMatches {
   const { language, measureSystem: system } = usePreferences();
   // It runs for a blank text too, which has the everyday foods ready before the first letter.
-  const searchAllGeneric = useMemo(
-    () => async (query: string) =>
-      searchGeneric(openList, await everydayFoodsFor({ language, system }), query),
+  const searchInLanguage = useCallback(
+    (query: string) => searchAllGeneric({ language, system }, query),
     [language, system],
   );
-  const [generic, genericLoading] = useLatestRows(searchAllGeneric, text.trim());
+  const [generic, genericLoading] = useLatestRows(searchInLanguage, text.trim());
   const [products, brandedLoading] = useLatestRows(searchAllBranded, text.trim());
   // Shown any sooner, products would be pushed from under the finger by the generic foods above them.
   const branded = genericLoading && generic.length === 0 ? NO_ROWS : products;

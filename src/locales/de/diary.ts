@@ -116,6 +116,8 @@ export const diary = {
     field: 'Menge',
     measure: 'Einheit',
     wholePot: 'ganzer Topf',
+    cannotConvertDish:
+      '{{name}} lässt sich nicht als {{quantity}} abmessen. Wähle eine andere Einheit. Ein Rezept mit gekochtem Gewicht lässt sich auch nach Gewicht eintragen.',
     cannotConvert:
       '{{name}} lässt sich noch nicht als {{quantity}} abmessen. Wähle eine andere Einheit oder ergänze diese beim Produkt unter „Weitere Optionen“.',
     leaves: 'Für den Tag bleiben {{amount}}',

@@ -120,6 +120,8 @@ export const diary = {
     field: 'Quantity',
     measure: 'Measure',
     wholePot: 'whole pot',
+    cannotConvertDish:
+      '{{name}} cannot be measured as {{quantity}}. Choose another measure. A recipe with a cooked weight can also be logged by weight.',
     cannotConvert:
       '{{name}} cannot be measured as {{quantity}} yet. Choose another measure, or add this one to the product under More options.',
     leaves: 'Leaves {{amount}} for the day',

@@ -120,6 +120,8 @@ export const diary = {
     field: 'Cantidad',
     measure: 'Medida',
     wholePot: 'olla entera',
+    cannotConvertDish:
+      '{{name}} no se puede medir como {{quantity}}. Elige otra medida. Una receta con peso cocinado también se puede registrar por peso.',
     cannotConvert:
       '{{name}} aún no se puede medir como {{quantity}}. Elige otra medida o añade esta al producto en «Más opciones».',
     leaves: 'Quedarán {{amount}} para el día',

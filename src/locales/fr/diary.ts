@@ -116,6 +116,8 @@ export const diary = {
     field: 'Quantité',
     measure: 'Unité',
     wholePot: 'plat entier',
+    cannotConvertDish:
+      'Impossible de mesurer {{quantity}} pour {{name}}. Choisissez une autre unité. Une recette avec un poids cuit se note aussi au poids.',
     cannotConvert:
       'Impossible pour l’instant de mesurer {{quantity}} pour {{name}}. Choisissez une autre unité, ou ajoutez celle-ci au produit dans « Plus d’options ».',
     leaves: 'Il restera {{amount}} pour la journée',

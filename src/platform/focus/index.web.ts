@@ -4,7 +4,7 @@ let front: HTMLElement | null = null;
 
 function isFocusLost(): boolean {
   const focused = document.activeElement;
-  return focused === null || focused === document.body || !focused.checkVisibility();
+  return focused === null || focused === document.body || focused.closest('[aria-hidden=true]') !== null;
 }
 
 function focusStart(screen: HTMLElement): void {
