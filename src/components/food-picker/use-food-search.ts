@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { parseFoodQuery, type FoodQuery } from '@/domain/diary/food-query';
 import type { OwnFood } from '@/domain/food/own-food';
-import { nameAndBrand, type ProductName } from '@/domain/products/catalogue';
-import { adoptedAmong, bestMatches, namesOwnFood } from '@/domain/search/own-matches';
-import { prepareSearch } from '@/domain/search/search-by-name';
+import type { ProductName } from '@/domain/products/catalogue';
+import { adoptedAmong, bestMatches, matcherAmong, namesOwnFood } from '@/domain/search/own-matches';
 import type { Db } from '@/store/db/store';
 import type { SavedMeal } from '@/store/diary/saved-meals';
 import { loadOwnFoods, ownFoodOf } from '@/store/foods/own-foods';
@@ -79,14 +78,14 @@ export function useFoodSearch(
   const listed = loaded ?? NO_FOODS;
   const loadedNames = useRead(useAfterPaint(loaded !== undefined) ? readNames : null);
   const names = loadedNames ?? NO_NAMES;
-  useEffect(() => prepareSearch(names, nameAndBrand), [names]);
+  const matchesOf = useMemo(() => matcherAmong(names), [names]);
 
   const query = useMemo(
     () => queryOf(text, preferences, [...listed, ...names]),
     [text, preferences, listed, names],
   );
   const { generic, branded, loading, genericLoading } = useBuiltInSearch(query.words);
-  const matches = useMemo(() => (query.words === '' ? [] : bestMatches(names, query)), [names, query]);
+  const matches = useMemo(() => matchesOf(query), [matchesOf, query]);
   const productOf = useMemo(() => adoptedAmong(names), [names]);
   const ids = idsToRead(matches, { generic, branded }, productOf);
   const found = useRead(loadedNames ? readFound : null, ids);

@@ -3,7 +3,7 @@ import type { BuiltInRef, FoodChoice } from '../food/food';
 import type { OwnFood } from '../food/own-food';
 import { nameAndBrand, type ProductName } from '../products/catalogue';
 import { foldText } from '../text/fold';
-import { searchByName } from './search-by-name';
+import { searchByName, shortlister } from './search-by-name';
 
 /** One of the user's foods, or only its name. */
 type Named = Pick<ProductName, 'food' | 'brand'> & Pick<OwnFood, 'builtInId' | 'barcode'>;
@@ -20,6 +20,12 @@ export function bestMatches<Item extends Named>(
 ): Item[] {
   // With an amount, a word may be one of the food's own portions: "2 wedges cheese".
   return searchByName(foods, amount ? withPortions : nameAndBrand, words).slice(0, MOST_MATCHES);
+}
+
+/** `bestMatches` for a list that is searched again and again. */
+export function matcherAmong<Item extends Named>(foods: readonly Item[]): (query: FoodQuery) => Item[] {
+  const shortlistFor = shortlister(foods, withPortions);
+  return (query) => (query.words === '' ? [] : bestMatches(shortlistFor(query.words), query));
 }
 
 /** "7 Up" and "Omega 3" are names, not amounts, for someone who has foods of those names. */

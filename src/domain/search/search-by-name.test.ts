@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { searchByName } from './search-by-name';
+import { searchByName, shortlister } from './search-by-name';
 import { isOneSlipApart, slipsOf } from './typos';
 
 const NAMES = [
@@ -90,4 +90,22 @@ test('the slips that the index looks up are the ones that the matcher accepts', 
     }),
     { numRuns: 500 },
   );
+});
+
+test('a shortlist loses no match, and leaves out what cannot match', () => {
+  const word = fc.constantFrom(
+    ...'ice cream icecream Käse kase cheese chedar cheddar egg eggs of raw 7 🍎 ch'.split(' '),
+  );
+  const text = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
+  fc.assert(
+    fc.property(fc.array(text, { maxLength: 30 }), text, (names, query) => {
+      const shortlist = shortlister(names, String)(query);
+      expect(searchByName(shortlist, String, query)).toEqual(searchByName(names, String, query));
+    }),
+    { numRuns: 500 },
+  );
+  expect(shortlister(['Ice cream', 'Eggs', 'Icecream cone'], String)('icecream')).toEqual([
+    'Ice cream',
+    'Icecream cone',
+  ]);
 });

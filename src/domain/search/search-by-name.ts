@@ -1,5 +1,5 @@
 import { foldText } from '../text/fold';
-import { termsOf } from './query';
+import { fitOf, termsOf } from './query';
 import { matcherFor, ranked } from './score';
 import { wordsOf } from './words';
 
@@ -18,9 +18,32 @@ function rememberedWordsOf(text: string): string[] {
   return words;
 }
 
-/** Does the slow part ahead, so that the first keystroke is as quick as the others. */
-export function prepareSearch<Item>(items: readonly Item[], textOf: (item: Item) => string): void {
-  for (const item of items) rememberedWordsOf(textOf(item));
+/**
+ * For thousands of items: gives a search that goes through their different words, and keeps the items that
+ * `searchByName` could find, in their order.
+ */
+export function shortlister<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): (query: string) => readonly Item[] {
+  const placesOfWord = new Map<string, number[]>();
+  items.forEach((item, place) => {
+    for (const word of rememberedWordsOf(textOf(item))) {
+      const places = placesOfWord.get(word);
+      if (places) places.push(place);
+      else placesOfWord.set(word, [place]);
+    }
+  });
+  return (query) => {
+    const term = termsOf(query, MIN_TYPO_LENGTH).find(({ role }) => role === 'required');
+    if (term === undefined) return items;
+    const found = new Set<number>();
+    placesOfWord.forEach((places, word) => {
+      // A term may also be two words of a name, as "icecream" is.
+      if (fitOf(term, word) > 0 || term.word.startsWith(word)) places.forEach((place) => found.add(place));
+    });
+    return items.filter((_, place) => found.has(place));
+  };
 }
 
 /**

@@ -70,6 +70,8 @@ export function DayScreen({ route: { params } }: ScreenProps<'Day'>): ReactNode 
   const view = useDay(day, today);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [scrolledDay, setScrolledDay] = useState<DayKey>();
+  // Another day starts at its top.
+  if (scrolledDay !== undefined && scrolledDay !== view?.day) setScrolledDay(undefined);
 
   // These go by the day that was asked for, whose entries may be a moment behind.
   const add = useLatestCallback((meal: Meal) => go.to('AddEntry', { day, meal }));
