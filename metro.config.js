@@ -1,4 +1,6 @@
 const { execFileSync } = require('node:child_process');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Xcode and Gradle run this command for release builds alone, which must not ship without the barcode list.
@@ -12,8 +14,15 @@ const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so start-up pays for the Day screen alone.
 // One that must run for its effect is imported bare, in src/shell/launch.ts.
+// Paper and the long list run as they load, so that loading them ahead spares the first form and list.
+const paper = join(__dirname, 'node_modules/react-native-paper');
+const eager = [
+  ...readdirSync(paper, { recursive: true }).map((file) => join(paper, file)),
+  ...['field', 'long-list'].map((part) => join(__dirname, `src/ui/${part}.tsx`)),
+];
+const blockList = Object.fromEntries(eager.map((file) => [file, true]));
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 config.resolver.assetExts.push('wasm');

@@ -35,13 +35,18 @@ export function shelfPricesByShop(
 export interface ExpectedPrices {
   /** Last paid or typed, wherever that was. */
   readonly usualPrice: PriceTag | null;
-  readonly shopPrices: ReadonlyMap<string, PriceTag>;
+  /** A list and no Map, so that a line that is read again can be seen to be the same. */
+  readonly shopPrices: readonly (readonly [shop: string, PriceTag])[];
+}
+
+export function priceAt(shop: string | null, { shopPrices }: ExpectedPrices): PriceTag | undefined {
+  return shopPrices.find(([name]) => name === shop)?.[1];
 }
 
 export function expectedPrices(food: Food, oldestFirst: readonly Price[], today: DayKey): ExpectedPrices {
   const paidOrTyped = oldestFirst.filter(({ kind }) => kind !== 'seen');
   return {
     usualPrice: food.priceMinor === null ? null : shelfPrice(food, paidOrTyped, today),
-    shopPrices: shelfPricesByShop(food, oldestFirst, today),
+    shopPrices: [...shelfPricesByShop(food, oldestFirst, today)],
   };
 }

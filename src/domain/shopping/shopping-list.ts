@@ -1,7 +1,7 @@
 import { quantityOf, roundToMilli, type Milli } from '../amounts/quantity';
 import type { Product } from '../food/product';
 import type { Minor } from '../money/money';
-import type { ExpectedPrices } from '../prices/shelf-price';
+import { priceAt, type ExpectedPrices } from '../prices/shelf-price';
 import { CRUMB_MILLI } from '../stock/as-sold';
 import { amountToBuy } from './amount-to-buy';
 import type { Need } from './needs';
@@ -63,7 +63,7 @@ export function isShort(wanted: Wanted): boolean {
 
 function lineAt(wanted: Wanted, shop: string | null): ListLine {
   const { product, correction, usualPrice, extraPacks } = wanted;
-  const atShop = shop === null ? undefined : wanted.shopPrices.get(shop);
+  const atShop = priceAt(shop, wanted);
   const expected = atShop ?? usualPrice;
   const { pack, priceMinor, isOffer }: Priced = correction ??
     expected ?? { pack: product?.food.pack ?? null, priceMinor: null, isOffer: false };
@@ -98,12 +98,14 @@ function elsewhere(wanted: Wanted, line: ListLine): Wanted {
 export function shoppingList(candidates: readonly Wanted[], shop: string | null): ShoppingList {
   const wanted = candidates.filter((item) => item.quantity !== null || item.extraPacks > 0 || isShort(item));
   const lines = wanted.map((item) => lineAt(item, shop));
-  const shops = [...new Set(wanted.flatMap(({ shopPrices }) => [...shopPrices.keys()]))].map((name) => {
-    const there =
-      name === shop ? lines : wanted.map((item) => lineAt(elsewhere(item, lineAt(item, shop)), name));
-    const guessed = there.filter(({ priceIsGuess }) => priceIsGuess).map((line) => line.name);
-    return { shop: name, ...basketTotal(there), guessed };
-  });
+  const shops = [...new Set(wanted.flatMap(({ shopPrices }) => shopPrices.map(([name]) => name)))].map(
+    (name) => {
+      const there =
+        name === shop ? lines : wanted.map((item) => lineAt(elsewhere(item, lineAt(item, shop)), name));
+      const guessed = there.filter(({ priceIsGuess }) => priceIsGuess).map((line) => line.name);
+      return { shop: name, ...basketTotal(there), guessed };
+    },
+  );
   return {
     lines,
     ...basketTotal(lines),

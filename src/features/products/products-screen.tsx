@@ -36,7 +36,7 @@ export function ProductsScreen(): ReactNode {
   const [limit, setLimit] = useState(FIRST_PAGE);
   const sorted = useMemo(() => inNameOrder(names ?? [], ({ food }) => food.name), [names]);
   const matches = useMemo(() => matchingProducts(sorted, search, regularOnly), [sorted, search, regularOnly]);
-  const products = useRead(loadListedProducts, matches.slice(0, limit).map(keyOf));
+  const products = useRead(names ? loadListedProducts : null, matches.slice(0, limit).map(keyOf));
   const why = sorted.length === 0 ? 'empty' : regularOnly ? 'noRegulars' : 'noMatch';
   const isEmpty = names !== undefined && matches.length === 0;
   function searchFor(text: string): void {
@@ -47,7 +47,7 @@ export function ProductsScreen(): ReactNode {
     go.to('NewProduct', isEmpty && why === 'noMatch' ? { name: search.trim() } : undefined);
   return (
     <TabPage scroll={false} footer={<Button icon={Plus} label={t('products.add')} onPress={add} />}>
-      {sorted.length > 0 && (
+      {products && sorted.length > 0 && (
         <Row>
           <Field
             grow
@@ -67,22 +67,24 @@ export function ProductsScreen(): ReactNode {
           />
         </Row>
       )}
-      <LongList
-        items={isEmpty ? [] : (products ?? [])}
-        resetKey={search}
-        onEndReached={() => products?.length === limit && setLimit(limit * 3)}
-        keyOf={keyOf}
-        renderItem={renderProduct}
-        footer={
-          isEmpty ? (
-            <EmptyState
-              icon={EMPTY_ICONS[why]}
-              title={t(`products.list.${why}Title`)}
-              text={t(`products.list.${why}Text`)}
-            />
-          ) : undefined
-        }
-      />
+      {products && (
+        <LongList
+          items={isEmpty ? [] : products}
+          resetKey={search}
+          onEndReached={() => products.length === limit && setLimit(limit * 3)}
+          keyOf={keyOf}
+          renderItem={renderProduct}
+          footer={
+            isEmpty ? (
+              <EmptyState
+                icon={EMPTY_ICONS[why]}
+                title={t(`products.list.${why}Title`)}
+                text={t(`products.list.${why}Text`)}
+              />
+            ) : undefined
+          }
+        />
+      )}
     </TabPage>
   );
 }

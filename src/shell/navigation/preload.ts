@@ -9,12 +9,16 @@ const BETWEEN_SCREENS_MS = 40;
 /** Once the first screen is up, loads the code of the others one by one, those for logging first. */
 export function usePreloadedScreens(): void {
   useEffect(() => {
-    const waiting = [DaySheet, ...ROUTES.map(({ screen }) => screen)];
+    const waiting: (() => Promise<unknown>)[] = [
+      DaySheet.preload,
+      () => import('@/ui/field'),
+      () => import('@/ui/long-list'),
+      ...ROUTES.map(({ screen }) => screen.preload),
+    ];
     const loadNext = (): void => {
       // After a failure, each screen loads when it is opened, and says so if it cannot.
       waiting
-        .shift()
-        ?.preload()
+        .shift()?.()
         .then(
           () => waiting.length > 0 && (timer = setTimeout(loadNext, BETWEEN_SCREENS_MS)),
           () => {},

@@ -97,8 +97,8 @@ async function loadHistories(db: Db, runs: readonly Run[], onDay: DayKey): Promi
       FROM ${source} WHERE productId = wanted.id AND unit = wanted.unit AND day > lastDay AND day <= ${onDay}
     ) WHERE usedMilli >= boughtMilli)`;
   const { rows } = await sql<{ id: string; history: string }>`
-    WITH wanted(id, unit, fromDay, lastDay, boughtMilli) AS MATERIALIZED (
-      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(${JSON.stringify(wanted)})
+    WITH wanted(id, unit, fromDay, lastDay, boughtMilli, fromTrip) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, '' FROM json_each(${JSON.stringify(wanted)})
     )
     SELECT id, ${historyUntil(onDay, sql`price`)} AS history FROM wanted
     WHERE NOT (${sql.join(USE_SOURCES.map(coveredBy), sql` OR `)})`.execute(db);

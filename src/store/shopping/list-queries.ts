@@ -1,6 +1,6 @@
 import { milli } from '@/domain/amounts/quantity';
 import { addDays, DAYS_AHEAD, type DayKey, type DayRange } from '@/domain/days/day';
-import { expectedPrices } from '@/domain/prices/shelf-price';
+import { expectedPrices, priceAt } from '@/domain/prices/shelf-price';
 import type { Product } from '@/domain/food/product';
 import { amountToBuy } from '@/domain/shopping/amount-to-buy';
 import type { Purchase } from '@/domain/shopping/purchase';
@@ -118,7 +118,7 @@ export async function loadShoppingList(db: Db, today: DayKey): Promise<StoredLis
     dishes: [],
     atHomeMilli: milli(0),
     usualPrice: null,
-    shopPrices: new Map(),
+    shopPrices: [],
   }));
   const wanted = inNameOrder([...ofProducts, ...ofText], ({ name }) => name);
   const [first, last] = [covered[0], covered.at(-1)];
@@ -138,8 +138,9 @@ export async function loadLikelyPurchase(
   day: DayKey,
 ): Promise<Purchase> {
   const { id, food } = product;
-  const { usualPrice, shopPrices } = expectedPrices(food, await loadLatestPrices(db, [id]), day);
-  const { pack, priceMinor, isOffer } = shopPrices.get(shop) ?? usualPrice ?? { ...food, isOffer: false };
+  const expected = expectedPrices(food, await loadLatestPrices(db, [id]), day);
+  const { pack, priceMinor, isOffer } = priceAt(shop, expected) ??
+    expected.usualPrice ?? { ...food, isOffer: false };
   return {
     productId: id,
     name: food.name,

@@ -27,7 +27,8 @@ export const USE_SOURCES: readonly Sql[] = [
 ];
 
 /**
- * An expression for the history of the row `wanted`, which has the columns id, unit and fromDay.
+ * An expression for the history of the row `wanted`, which has the columns id, unit, fromDay and fromTrip.
+ * No trip since `fromDay` has an id below `fromTrip`, which spares looking up the days of older purchases.
  * `markers` are further rows of products to be placed among the events.
  */
 export function historyUntil(until: DayKey, markers?: Sql): Sql {
@@ -40,7 +41,7 @@ export function historyUntil(until: DayKey, markers?: Sql): Sql {
     from(sql`stockCorrection`, sql`concat_ws('|', kind, count, measure)`),
     ...(markers ? [from(markers, sql`'marker|' || id`)] : []),
     from(
-      sql`(SELECT purchase.*, day, recordedAt FROM purchase CROSS JOIN trip ON trip.id = tripId)`,
+      sql`(SELECT purchase.*, day, recordedAt FROM purchase CROSS JOIN trip ON trip.id = tripId WHERE tripId >= wanted.fromTrip)`,
       sql`concat_ws('|', 'bought', count, measure, packCount, packMeasure)`,
     ),
     ...USE_SOURCES.map((source) => from(source, use)),

@@ -23,7 +23,8 @@ export async function loadStock(
       ) AS firstDay
       FROM product WHERE firstDay IS NOT NULL ${productIds ? sql`AND id IN ${idList(productIds)}` : sql``}
     ), wanted AS MATERIALIZED (
-      SELECT stocked.*, coalesce(date(day, '+1 day'), firstDay) AS fromDay, coalesce(amountMilli, 0) AS openingMilli
+      SELECT stocked.*, coalesce(date(day, '+1 day'), firstDay) AS fromDay, coalesce(amountMilli, 0) AS openingMilli,
+        iif(day IS NULL, '', (SELECT min(+id) FROM trip WHERE trip.day > stockLevel.day)) AS fromTrip
       FROM stocked LEFT JOIN stockLevel ON productId = id AND day BETWEEN firstDay AND ${onDay}
     )
     SELECT id, unit, pieceGramsMilli, densityMilli, openingMilli, ${historyUntil(onDay)} AS history
